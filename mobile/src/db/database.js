@@ -1,0 +1,56 @@
+// The one connection to the one database file. All access waits in one queue, because statements of two
+// overlapping transactions on a connection would commit or roll back together.
+import { initial } from './migrations/001-initial.js';
+
+export const MIGRATIONS = [initial];
+
+// FULL and fullfsync: a save survives a battery that dies a moment later.
+// secure_delete: what sign-out removes cannot be read back from free pages.
+const SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;`;
+
+export class NewerFormatError extends Error {
+  name = 'NewerFormatError';
+  code = 'newerFormat';
+}
+
+async function inTransaction(connection, work) {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(connection);
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite may have rolled back by itself. The savepoint then opens a transaction,
+    // so that ROLLBACK cannot fail and hide the first error.
+    await connection.execAsync('SAVEPOINT failed; ROLLBACK');
+    throw error;
+  }
+}
+
+/** Brings an expo-sqlite connection to the current format, and returns the queue in front of it. */
+export async function prepareDatabase(connection, migrations = MIGRATIONS) {
+  const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
+  if (format > migrations.length) {
+    throw new NewerFormatError(`The database has format ${format}; this app knows ${migrations.length}.`);
+  }
+  await connection.execAsync(SETTINGS);
+  for (let done = format; done < migrations.length; done += 1) {
+    await inTransaction(connection, () =>
+      connection.execAsync(`${migrations[done]}; PRAGMA user_version = ${done + 1}`),
+    );
+  }
+
+  let tail = Promise.resolve();
+  function enqueue(work) {
+    const result = tail.then(() => work(connection));
+    tail = Promise.allSettled([result]);
+    return result;
+  }
+  return { enqueue, transaction: (work) => enqueue(() => inTransaction(connection, work)) };
+}

@@ -1,0 +1,81 @@
+// The teacher's saves. Each is one transaction and gets a fresh changeId; a record has at most one edit.
+import { deleteDrafts } from './drafts.js';
+import { groupKeyOf, lessonIdOf } from './identity.js';
+import { deleteConflictCopies } from './log.js';
+
+const CHANGE = `json_object('changeId', change_id, 'classId', class_id, 'kind', kind, 'key', key,
+  'basedOn', json(based_on), 'data', json(data))`;
+
+const NAMED = `(class_id, kind, key) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each($names))`;
+const namesOf = (refs) => ({ names: refs.map(({ classId, kind, key }) => [classId, kind, key]) });
+
+/** The edits that meet an SQL condition, as they go on the wire, oldest save first. */
+export const readChanges = (db, condition, params) =>
+  db.list(
+    `SELECT ${CHANGE} AS item FROM edits WHERE teacher_id = $teacher AND ${condition} ORDER BY position`,
+    params,
+  );
+
+/** Pending edits, but for those of a class that is no longer assigned. */
+export const readSendable = (store) =>
+  readChanges(
+    store,
+    'rejection IS NULL AND class_id IN (SELECT id FROM classes WHERE teacher_id = $teacher)',
+  );
+
+async function putEdits(tx, edits) {
+  const rows = edits.map((edit) => {
+    const { classId, kind, key, data, basedOn } = edit;
+    tx.touch(kind, classId);
+    const derived = { lessonId: lessonIdOf(edit), groupKey: groupKeyOf(edit) };
+    return { changeId: tx.newId(), classId, kind, key, basedOn, ...derived, data };
+  });
+  await tx.run(
+    `INSERT INTO edits
+       (teacher_id, class_id, kind, key, lesson_id, group_key, change_id, based_on, data, waiting_since, updated_at)
+     SELECT $teacher, value ->> 'classId', value ->> 'kind', value ->> 'key', value ->> 'lessonId',
+       value ->> 'groupKey', value ->> 'changeId', value -> 'basedOn', value -> 'data', $at, $at
+     FROM json_each($rows) WHERE true
+     ON CONFLICT (teacher_id, class_id, kind, key) DO UPDATE SET
+       change_id = excluded.change_id, based_on = excluded.based_on, data = excluded.data,
+       waiting_since = iif(rejection IS NULL, waiting_since, $at), updated_at = $at,
+       queued = 0, rejection = NULL`,
+    { rows, at: tx.at },
+  );
+  return rows.map(({ basedOn, changeId }) => [...basedOn, changeId]);
+}
+
+export async function deleteEdits(tx, refs) {
+  if (refs.length === 0) return;
+  const deleted = await tx.run(`DELETE FROM edits WHERE teacher_id = $teacher AND ${NAMED}`, namesOf(refs));
+  if (deleted > 0) for (const { kind, classId } of refs) tx.touch(kind, classId);
+}
+
+/** A verdict is final for its changeId, so a rejected edit goes again as a new save. */
+export async function resaveRejected(tx, condition, params) {
+  const rejected = await readChanges(tx, `rejection IS NOT NULL AND ${condition}`, params);
+  return putEdits(
+    tx,
+    rejected.map((change) => ({ ...change, basedOn: [...change.basedOn, change.changeId] })),
+  );
+}
+
+/** Saves `[{ classId, kind, key, data, basedOn }]`, and resolves to each one's `basedOn` for its next save. */
+export const saveEdits = (store, edits, { dropDrafts = [], discard = [], settleConflicts = [] } = {}) =>
+  store.write(async (tx) => {
+    await deleteEdits(tx, discard);
+    await deleteDrafts(tx, dropDrafts);
+    await deleteConflictCopies(tx, settleConflicts);
+    if (edits.length > 0) tx.touch('saved');
+    return putEdits(tx, edits);
+  });
+
+/** Drops the edits of `[{ classId, kind, key }]`; what the school system holds shows again. */
+export const discardEdits = (store, refs) => store.write((tx) => deleteEdits(tx, refs));
+
+/** Sends again those of `[{ classId, kind, key }]` that were rejected. */
+export const resendEdits = (store, refs) =>
+  store.write(async (tx) => {
+    const resaved = await resaveRejected(tx, NAMED, namesOf(refs));
+    if (resaved.length > 0) tx.touch('saved');
+  });

@@ -1,0 +1,23 @@
+// Names derived from a record's class, kind and key.
+import { v5 as uuidV5 } from 'uuid';
+
+const LESSON_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-2e7b5d90a4c1';
+
+/** The same on every phone; null for other kinds. */
+export const lessonIdOf = ({ classId, kind, key }) =>
+  kind === 'lesson' ? uuidV5(`${classId}/${key}`, LESSON_NAMESPACE) : null;
+
+/** To the teacher, one assessment's results are one record, and so are one period's. */
+export const groupKeyOf = ({ kind, key }) =>
+  kind === 'result' || kind === 'periodResult' ? key.split('/')[0] : key;
+
+/** Splits items into arrays of those whose `partsOf(item)` are equal, in order of first appearance. */
+export function groupsOf(items, partsOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const name = JSON.stringify(partsOf(item));
+    if (!groups.has(name)) groups.set(name, []);
+    groups.get(name).push(item);
+  }
+  return [...groups.values()];
+}

@@ -1,0 +1,29 @@
+// Reads entries: what the school system holds, with the teacher's unsent edit shown over it.
+
+const AFTER_ANY_KEY = '\u{10FFFF}';
+
+/** A row of the `entries` view as JSON. */
+export const ENTRY = `json_object(
+  'classId', class_id, 'kind', kind, 'key', key, 'data', json(data), 'basedOn', json(based_on),
+  'syncState', sync_state, 'queued', json(iif(queued, 'true', 'false')), 'rejection', json(rejection),
+  'remoteId', remote_id, 'updatedAt', updated_at)`;
+
+const readRange = (store, range) =>
+  store.list(
+    `SELECT ${ENTRY} AS item FROM entries
+     WHERE teacher_id = $teacher AND class_id = $classId AND kind = $kind AND key BETWEEN $first AND $last
+     ORDER BY key`,
+    range,
+  );
+
+/**
+ * A class's entries of one kind in key order, deleted ones (`data: null`) included. `from` and `to` are
+ * keys or their beginnings, and both are included: two dates give every lesson of those days and between.
+ */
+export const readEntries = (store, classId, kind, { prefix = '', from = prefix, to = prefix } = {}) =>
+  readRange(store, { classId, kind, first: from, last: to + AFTER_ANY_KEY });
+
+export async function readEntry(store, classId, kind, key) {
+  const [entry = null] = await readRange(store, { classId, kind, first: key, last: key });
+  return entry;
+}

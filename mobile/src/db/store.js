@@ -1,0 +1,81 @@
+// One teacher's handle on the database. Every statement gets her id as $teacher, and other parameters by
+// name: { classId } binds $classId. Arrays and objects are bound as JSON, for json_each.
+
+export class StoreClosedError extends Error {
+  name = 'StoreClosedError';
+  code = 'signedOut';
+}
+
+function statementsOn(connection, teacherId) {
+  function bind(params = {}) {
+    const bound = { $teacher: teacherId };
+    for (const [name, value = null] of Object.entries(params)) {
+      bound[`$${name}`] = value !== null && typeof value === 'object' ? JSON.stringify(value) : value;
+    }
+    return bound;
+  }
+  return {
+    all: (sql, params) => connection.getAllAsync(sql, bind(params)),
+    /** Resolves to the number of rows changed. */
+    run: async (sql, params) => (await connection.runAsync(sql, bind(params))).changes,
+    /** Parses a query's one column, `item`. One JSON string crosses to JavaScript far quicker than rows. */
+    async list(sql, params) {
+      const row = await connection.getFirstAsync(
+        `SELECT group_concat(item) AS items FROM (${sql})`,
+        bind(params),
+      );
+      return JSON.parse(`[${row.items ?? ''}]`);
+    },
+  };
+}
+
+export function createStore(database, teacherId, { newId, now, report }) {
+  const listeners = new Set();
+  let closed = false;
+
+  function notify(change) {
+    for (const listener of [...listeners]) {
+      try {
+        listener(change);
+      } catch (error) {
+        // The commit has happened, so a listener's fault must not make the save look failed.
+        report(error);
+      }
+    }
+  }
+
+  /** Runs several reads with no write between them. */
+  const read = (work) => database.enqueue((connection) => work(statementsOn(connection, teacherId)));
+
+  /** One transaction. `work` must use only `tx`, and names what it changed with `tx.touch`. */
+  async function write(work) {
+    const topics = new Set();
+    const classIds = new Set();
+    function touch(topic, classId) {
+      topics.add(topic);
+      if (classId != null) classIds.add(classId);
+    }
+    if (closed) throw new StoreClosedError('The teacher has signed out.');
+    const result = await database.transaction((connection) =>
+      work({ ...statementsOn(connection, teacherId), touch, newId, at: now().toISOString() }),
+    );
+    if (topics.size > 0) notify({ topics: [...topics], classIds: [...classIds] });
+    return result;
+  }
+
+  return {
+    teacherId,
+    read,
+    write,
+    all: (sql, params) => read((db) => db.all(sql, params)),
+    list: (sql, params) => read((db) => db.list(sql, params)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    /** Writes already in the queue finish; later ones are refused. */
+    close() {
+      closed = true;
+    },
+  };
+}
