@@ -9,5 +9,6 @@ export {
 } from './records.js';
 export { createRandom } from './random.js';
 export { buildRule } from './rules.js';
+export { sampleWorld } from './sampleWorld.js';
 export { smallWorld } from './smallWorld.js';
 export { PASSWORD, referenceOf } from './world.js';

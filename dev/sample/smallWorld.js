@@ -1,9 +1,9 @@
 // A small, exact world for one test. dev/README.md lists the options and their defaults.
 import { addDays, eachDate, isEnrolledOn, localDate } from '@caderneta/core';
 import { studentNames } from './names.js';
-import { assessmentId, assessmentRecord, lessonRecord, resultRecord } from './records.js';
+import { assessmentId, assessmentRecord, gradeField, lessonRecord, resultRecord } from './records.js';
 import { buildRule } from './rules.js';
-import { PASSWORD, worldOf } from './world.js';
+import { worldOf } from './world.js';
 
 /** A count stands for that many rows with nothing special about them. */
 const rowsOf = (given) => (Array.isArray(given) ? given : Array.from({ length: given }, () => ({})));
@@ -45,8 +45,6 @@ function someGrade(rule, n) {
   return rule.max - (n % Math.ceil((rule.max - rule.min) / 2));
 }
 
-const GRADE_FIELD = { numeric: 'numeric', concept: 'concept', descriptive: 'text' };
-
 /** A count gives assessments graded for everyone; rows give `grades` in roll order, null for a blank. */
 function gradedAssessments({ row, rule, students, periods }, given, today) {
   const current = periods.findLast((period) => period.startDate <= today) ?? periods[0];
@@ -65,7 +63,7 @@ function gradedAssessments({ row, rule, students, periods }, given, today) {
     const results = students.flatMap((student, place) => {
       const grade = Array.isArray(given) ? grades[place] : someGrade(rule, index + place);
       const names = { classId: row.id, assessmentId: assessment.key, studentId: student.id };
-      return grade == null ? [] : resultRecord({ ...names, [GRADE_FIELD[rule.form]]: grade });
+      return grade == null ? [] : resultRecord({ ...names, [gradeField(rule)]: grade });
     });
     return [assessment, ...results];
   });
@@ -141,13 +139,7 @@ export function smallWorld({
     { name: 'Ana Fagundes', username: 'ana', classIds },
     { name: 'Bruno Weber', username: 'bruno', classIds: classIds.slice(0, 1) },
     { name: 'Carla Dornelles', username: 'carla', classIds: [] },
-  ].map((teacher, index) => ({
-    id: `t${index + 1}`,
-    networkId: `100000${index + 1}`,
-    password: PASSWORD,
-    ...teacher,
-    ...teachers[index],
-  }));
+  ].map((teacher, index) => ({ ...teacher, ...teachers[index] }));
   const world = worldOf(staff, built);
   return { ...world, records: [...world.records, ...records] };
 }

@@ -6,20 +6,29 @@ export const PASSWORD = 'caderneta';
 const distinct = (rows) => [...new Map(rows.map((row) => [row.id, row])).values()];
 
 /** Joins built classes, each `{ row, school, component, rule, students, periods, calendarDays, records }`. */
-export const worldOf = (teachers, classes) => ({
-  teachers,
-  schools: distinct(classes.map((built) => built.school)),
-  components: distinct(classes.map((built) => built.component)),
-  rules: distinct(classes.map((built) => built.rule)),
-  classes: classes.map(({ row }) => ({
-    ...row,
-    teacherId: (teachers.find(({ classIds }) => classIds.includes(row.id)) ?? teachers[0]).id,
-  })),
-  students: classes.flatMap((built) => built.students),
-  periods: classes.flatMap((built) => built.periods),
-  calendarDays: classes.flatMap((built) => built.calendarDays),
-  records: classes.flatMap((built) => built.records),
-});
+export function worldOf(staff, classes) {
+  const teachers = staff.map((teacher, index) => ({
+    id: `t${index + 1}`,
+    networkId: String(3841201 + index * 7319),
+    password: PASSWORD,
+    ...teacher,
+    classIds: [...teacher.classIds],
+  }));
+  return {
+    teachers,
+    schools: distinct(classes.map((built) => built.school)),
+    components: distinct(classes.map((built) => built.component)),
+    rules: distinct(classes.map((built) => built.rule)),
+    classes: classes.map(({ row }) => ({
+      ...row,
+      teacherId: (teachers.find(({ classIds }) => classIds.includes(row.id)) ?? teachers[0]).id,
+    })),
+    students: classes.flatMap((built) => built.students),
+    periods: classes.flatMap((built) => built.periods),
+    calendarDays: classes.flatMap((built) => built.calendarDays),
+    records: classes.flatMap((built) => built.records),
+  };
+}
 
 /** The reference document of one teacher. */
 export function referenceOf(world, teacherId) {
