@@ -32,9 +32,6 @@ export function assessmentRecord({ classId = 'c1', ...fields } = {}) {
   return { classId, kind: 'assessment', key: data.id, data };
 }
 
-/** The field of a result that holds a grade under this rule. */
-export const gradeField = (rule) => (rule.form === 'descriptive' ? 'text' : rule.form);
-
 export function resultRecord({ classId = 'c1', ...fields } = {}) {
   const blank = { numeric: null, concept: null, text: null };
   const data = { assessmentId: FIRST_ASSESSMENT, studentId: 's1', ...blank, ...fields };

@@ -1,7 +1,7 @@
 // A small, exact world for one test. dev/README.md lists the options and their defaults.
-import { addDays, eachDate, isEnrolledOn, localDate } from '@caderneta/core';
+import { addDays, eachDate, isEnrolledOn, localDate, resultField } from '@caderneta/core';
 import { studentNames } from './names.js';
-import { assessmentId, assessmentRecord, gradeField, lessonRecord, resultRecord } from './records.js';
+import { assessmentId, assessmentRecord, lessonRecord, resultRecord } from './records.js';
 import { buildRule } from './rules.js';
 import { worldOf } from './world.js';
 
@@ -63,7 +63,7 @@ function gradedAssessments({ row, rule, students, periods }, given, today) {
     const results = students.flatMap((student, place) => {
       const grade = Array.isArray(given) ? grades[place] : someGrade(rule, index + place);
       const names = { classId: row.id, assessmentId: assessment.key, studentId: student.id };
-      return grade == null ? [] : resultRecord({ ...names, [gradeField(rule)]: grade });
+      return grade == null ? [] : resultRecord({ ...names, [resultField(rule)]: grade });
     });
     return [assessment, ...results];
   });

@@ -1,6 +1,15 @@
 // A class's assessments, their results, and the results of the trimesters that have ended.
-import { addDays, computePeriodResult, isEnrolledOn } from '@caderneta/core';
-import { assessmentRecord, gradeField, periodResultRecord, resultRecord } from '../records.js';
+import {
+  addDays,
+  asSubmitted,
+  isComputed,
+  isEnrolledOn,
+  resultField,
+  standingOf,
+  withOverride,
+  withRecovery,
+} from '@caderneta/core';
+import { assessmentRecord, periodResultRecord, resultRecord } from '../records.js';
 import { isIllOn, topicOn } from './lessons.js';
 import { descriptiveText, OVERRIDE_NOTE } from './texts.js';
 
@@ -45,27 +54,28 @@ function resultsOf(context, { id: assessmentId, date }, place, pupils) {
       const grade =
         !sums && isIllOn(pupil.story, date, today)
           ? { exempt: true }
-          : { [gradeField(rule)]: gradeOf(context, pupil, sums ? SUM_SHARES[place] : 1) };
+          : { [resultField(rule)]: gradeOf(context, pupil, sums ? SUM_SHARES[place] : 1) };
       return resultRecord({ classId, assessmentId, studentId: pupil.student.id, ...grade });
     });
 }
 
-function periodResultOf(context, period, pupil, graded) {
-  const { classId, rule, today } = context;
-  const state = period.endDate < today ? 'submitted' : 'draft';
-  const record = (fields) =>
-    periodResultRecord({ classId, periodId: period.id, studentId: pupil.student.id, state, ...fields });
-  if (rule.formula === 'manual') return record({ override: gradeOf(context, pupil) });
+/** What she enters by hand for a student's period, if anything. */
+function entryFor(context, period, pupil, standing) {
+  const { rule } = context;
+  if (!isComputed(rule)) return withOverride(standing, period.id, gradeOf(context, pupil));
+  if (!standing.belowPass) return null;
+  if (!rule.recovery) return withOverride(standing, period.id, rule.passMark, OVERRIDE_NOTE);
+  return withRecovery(standing, period.id, period.closed ? 6.5 : onStep(rule, standing.computed + 0.5));
+}
 
-  const grades = graded.map(({ assessment, results }) => ({
-    value: results.find(({ data }) => data.studentId === pupil.student.id)?.data.numeric ?? null,
-    weight: assessment.data.weight,
-  }));
-  const computed = computePeriodResult(rule, grades).value;
-  if (computed === null || computed >= rule.passMark) return record({ computed });
-  if (rule.recovery)
-    return record({ computed, recovery: period.closed ? 6.5 : onStep(rule, computed + 0.5) });
-  return record({ computed, override: rule.passMark, overrideNote: OVERRIDE_NOTE });
+function periodResultOf(context, period, pupil, graded) {
+  const { classId, today } = context;
+  const standing = (periodResult) =>
+    standingOf({ classroom: context, student: pupil.student, ...graded, periodResult });
+  const entered = entryFor(context, period, pupil, standing(null));
+  if (period.endDate < today)
+    return periodResultRecord({ classId, ...asSubmitted(standing(entered), period.id) });
+  return entered?.recovery ? periodResultRecord({ classId, ...entered }) : [];
 }
 
 function gradesOfPeriod(context, period, count) {
@@ -77,18 +87,19 @@ function gradesOfPeriod(context, period, count) {
 
   const ended = period.endDate < today;
   const past = days.filter(({ date }) => date < addDays(today, -3));
-  const graded = Array.from({ length: count }, (_, place) => {
+  const records = Array.from({ length: count }).flatMap((_, place) => {
     const isLast = place === count - 1;
     const { date } = past[Math.floor(((place + 1) / count) * (past.length - 1))];
     const assessment = assessmentOn(context, period, date, place, isLast);
     const reached = spec.partGraded && isLast && !ended ? pupils.slice(0, 12) : pupils;
-    return { assessment, results: resultsOf(context, assessment.data, place, reached) };
+    return [assessment, ...resultsOf(context, assessment.data, place, reached)];
   });
+  const dataOf = (kind) => records.filter((record) => record.kind === kind).map(({ data }) => data);
+  const graded = { assessments: dataOf('assessment'), results: dataOf('result') };
   const periodResults = pupils
     .filter(({ student }) => isEnrolledOn(student, period.endDate))
-    .map((pupil) => periodResultOf(context, period, pupil, graded))
-    .filter(({ data }) => ended || data.recovery);
-  return [...graded.flatMap(({ assessment, results }) => [assessment, ...results]), ...periodResults];
+    .flatMap((pupil) => periodResultOf(context, period, pupil, graded));
+  return [...records, ...periodResults];
 }
 
 export function buildGrades(context) {

@@ -11,7 +11,7 @@ export function topicOn({ subject, periods }, date) {
 }
 
 export const isIllOn = (story, date, today) =>
-  story === 'ill' && addDays(today, -45) <= date && date <= addDays(today, -28);
+  story === 'ill' && addDays(today, -42) <= date && date <= addDays(today, -24);
 
 /** `daysLeft` counts the class's recorded days after this one. */
 function markOf(story, date, daysLeft, { today, random }) {
