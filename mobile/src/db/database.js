@@ -1,6 +1,7 @@
 // The one connection to the one database file. All access waits in one queue, because statements of two
 // overlapping transactions on a connection would commit or roll back together.
 import { initial } from './migrations/001-initial.js';
+import { createQueue } from './queue.js';
 
 export const MIGRATIONS = [initial];
 
@@ -46,11 +47,7 @@ export async function prepareDatabase(connection, migrations = MIGRATIONS) {
     );
   }
 
-  let tail = Promise.resolve();
-  function enqueue(work) {
-    const result = tail.then(() => work(connection));
-    tail = Promise.allSettled([result]);
-    return result;
-  }
+  const inTurn = createQueue();
+  const enqueue = (work) => inTurn(() => work(connection));
   return { enqueue, transaction: (work) => enqueue(() => inTransaction(connection, work)) };
 }

@@ -10,7 +10,7 @@ const NAMED = `(class_id, kind, key) IN (SELECT value ->> 0, value ->> 1, value 
 const namesOf = (refs) => ({ names: refs.map(({ classId, kind, key }) => [classId, kind, key]) });
 
 /** The edits that meet an SQL condition, as they go on the wire, oldest save first. */
-export const readChanges = (db, condition, params) =>
+const readChanges = (db, condition, params) =>
   db.list(
     `SELECT ${CHANGE} AS item FROM edits WHERE teacher_id = $teacher AND ${condition} ORDER BY position`,
     params,
@@ -49,6 +49,25 @@ export async function deleteEdits(tx, refs) {
   if (refs.length === 0) return;
   const deleted = await tx.run(`DELETE FROM edits WHERE teacher_id = $teacher AND ${NAMED}`, namesOf(refs));
   if (deleted > 0) for (const { kind, classId } of refs) tx.touch(kind, classId);
+}
+
+/** Which of these changes are still the teacher's latest: `[{ changeId, queued }]`. */
+export const readUnanswered = (tx, changeIds) =>
+  tx.list(
+    `SELECT json_object('changeId', change_id, 'queued', queued) AS item FROM edits
+     WHERE teacher_id = $teacher AND change_id IN (SELECT value FROM json_each($changeIds))`,
+    { changeIds },
+  );
+
+/** Notes on each of `[{ change, rejection }]` that it was rejected or, with no `rejection`, queued. */
+export async function markEdits(tx, marks) {
+  if (marks.length === 0) return;
+  await tx.run(
+    `UPDATE edits SET rejection = mark.value ->> 1, queued = mark.value ->> 1 IS NULL
+     FROM json_each($marks) mark WHERE teacher_id = $teacher AND change_id = mark.value ->> 0`,
+    { marks: marks.map(({ change, rejection }) => [change.changeId, rejection]) },
+  );
+  for (const { change } of marks) tx.touch(change.kind, change.classId);
 }
 
 /** A verdict is final for its changeId, so a rejected edit goes again as a new save. */

@@ -18,7 +18,7 @@ const LATEST = 'SELECT max(position) FROM sync_log WHERE teacher_id = $teacher';
  *   ok         sent, or upToDate with no class     records
  *   rejected   the problem's                       records
  *   conflict   conflict                            records
- *   failed     unreachable, server or expired      tries
+ *   failed     the sync state's `problem`          tries
  */
 export const readLog = (store) =>
   store.list(

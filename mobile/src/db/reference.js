@@ -4,11 +4,12 @@ import { classroomsOf } from '@caderneta/core';
 const shared = (table, field) =>
   `(SELECT data FROM ${table} WHERE teacher_id = $teacher AND id = class.data ->> '${field}')`;
 
-const ofClass = (table) =>
-  `(SELECT '[' || coalesce(group_concat(data), '') || ']' FROM ${table}
-    WHERE teacher_id = $teacher AND class_id = class.id)`;
+/** As a JSON array, a table's rows for the row of `classes` that the query calls `class`. */
+export const rowsOfClass = (table, condition = 'true') =>
+  `json((SELECT '[' || coalesce(group_concat(data), '') || ']' FROM ${table}
+    WHERE teacher_id = $teacher AND class_id = class.id AND ${condition}))`;
 
-const CLASS = `json_set(class.data,
+export const CLASS = `json_set(class.data,
   '$.school', json(${shared('schools', 'schoolId')}),
   '$.component', json(${shared('components', 'componentId')}),
   '$.rule', json(${shared('rules', 'assessmentRuleId')}),
@@ -24,8 +25,8 @@ export const readClasses = (store) =>
 /** One class with all its reference data, or null if it is not assigned. */
 export async function readClassroom(store, classId) {
   const [found] = await store.list(
-    `SELECT json_object('row', ${CLASS}, 'students', json(${ofClass('students')}),
-       'periods', json(${ofClass('periods')}), 'calendarDays', json(${ofClass('calendar_days')})) AS item
+    `SELECT json_object('row', ${CLASS}, 'students', ${rowsOfClass('students')},
+       'periods', ${rowsOfClass('periods')}, 'calendarDays', ${rowsOfClass('calendar_days')}) AS item
      FROM classes class WHERE teacher_id = $teacher AND id = $classId`,
     { classId },
   );

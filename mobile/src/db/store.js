@@ -1,5 +1,6 @@
 // One teacher's handle on the database. Every statement gets her id as $teacher, and other parameters by
 // name: { classId } binds $classId. Arrays and objects are bound as JSON, for json_each.
+import { createListeners } from './listeners.js';
 
 export class StoreClosedError extends Error {
   name = 'StoreClosedError';
@@ -30,19 +31,8 @@ function statementsOn(connection, teacherId) {
 }
 
 export function createStore(database, teacherId, { newId, now, report }) {
-  const listeners = new Set();
+  const { subscribe, notify } = createListeners(report);
   let closed = false;
-
-  function notify(change) {
-    for (const listener of [...listeners]) {
-      try {
-        listener(change);
-      } catch (error) {
-        // The commit has happened, so a listener's fault must not make the save look failed.
-        report(error);
-      }
-    }
-  }
 
   /** Runs several reads with no write between them. */
   const read = (work) => database.enqueue((connection) => work(statementsOn(connection, teacherId)));
@@ -69,10 +59,7 @@ export function createStore(database, teacherId, { newId, now, report }) {
     write,
     all: (sql, params) => read((db) => db.all(sql, params)),
     list: (sql, params) => read((db) => db.list(sql, params)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     /** Writes already in the queue finish; later ones are refused. */
     close() {
       closed = true;

@@ -1,0 +1,76 @@
+// Applies the server's answers. The record in an answer is always stored. The edit is touched only if it is
+// still the one that was sent: she may have saved again while the request was out.
+import { sameJson } from '@caderneta/core';
+import { deleteEdits, markEdits, readUnanswered } from '../db/edits.js';
+import { putRecords } from '../db/held.js';
+import { groupKeyOf, groupsOf } from '../db/identity.js';
+import { appendLog, putConflictCopies } from '../db/log.js';
+
+/** Null where there is nothing to act on, which leaves the edit pending. */
+function verdictOf(change, answer) {
+  if (!answer) return null;
+  const { status, reason = '', code = 'refused', params = {} } = answer;
+  let record = answer.record ?? null;
+  if (record && record.data === undefined) {
+    if (record.rev !== change.changeId) return null;
+    record = { ...record, data: change.data };
+  }
+  if (status === 'rejected') return { change, record, status, rejection: { reason, code, params } };
+  // If the winner says just what she said, there is no difference to show her.
+  const agreed = status === 'conflict' && record && sameJson(record.data, change.data);
+  return { change, record, status: agreed ? 'ok' : status };
+}
+
+function logLinesOf(verdicts) {
+  const partsOf = ({ change, status, rejection }) => [
+    change.classId,
+    change.kind,
+    groupKeyOf(change),
+    status,
+    rejection,
+  ];
+  return groupsOf(verdicts, partsOf).map((group) => {
+    const [classId, kind, key, outcome, rejection] = partsOf(group[0]);
+    return {
+      outcome,
+      classId,
+      kind,
+      key,
+      code: outcome === 'ok' ? 'sent' : outcome,
+      ...rejection,
+      count: group.length,
+    };
+  });
+}
+
+function conflictCopyOf({ change: { changeId, classId, kind, key, data }, record }) {
+  return { id: changeId, classId, kind, key, mine: data, theirs: record?.data ?? null };
+}
+
+/** Resolves to `{ undecided }`: how many of the changes sent have no verdict yet. */
+export async function applyAnswers(tx, changes, answers) {
+  if (changes.length === 0) return { undecided: 0 };
+  const answerOf = new Map(answers.map((answer) => [answer.changeId, answer]));
+  const verdicts = changes.map((change) => verdictOf(change, answerOf.get(change.changeId))).filter(Boolean);
+
+  const withRecords = verdicts.filter(({ record }) => record);
+  for (const group of groupsOf(withRecords, ({ change }) => change.classId)) {
+    const records = group.map(({ record }) => record);
+    await putRecords(tx, group[0].change.classId, records);
+  }
+
+  const changeIds = changes.map(({ changeId }) => changeId);
+  const edits = new Map((await readUnanswered(tx, changeIds)).map((edit) => [edit.changeId, edit]));
+  const [ok, rejected, conflicts, queued] = ['ok', 'rejected', 'conflict', 'queued'].map((wanted) =>
+    verdicts.filter(({ change, status }) => status === wanted && edits.has(change.changeId)),
+  );
+
+  const settled = [...ok, ...conflicts].map(({ change }) => change);
+  await deleteEdits(tx, settled);
+  await putConflictCopies(tx, conflicts.map(conflictCopyOf));
+  await markEdits(tx, [...rejected, ...queued.filter(({ change }) => !edits.get(change.changeId).queued)]);
+  // What needs her attention goes last, so that a month of accepted lessons cannot push it out of the log.
+  await appendLog(tx, logLinesOf([...ok, ...rejected, ...conflicts]));
+
+  return { undecided: edits.size - settled.length - rejected.length };
+}
