@@ -1,4 +1,5 @@
 // The teacher's saves. Each is one transaction and gets a fresh changeId; a record has at most one edit.
+import { describeProblem, LIMITS, problem } from '@caderneta/core';
 import { deleteDrafts } from './drafts.js';
 import { groupKeyOf, lessonIdOf } from './identity.js';
 import { deleteConflictCopies } from './log.js';
@@ -8,6 +9,12 @@ const CHANGE = `json_object('changeId', change_id, 'classId', class_id, 'kind', 
 
 const NAMED = `(class_id, kind, key) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each($names))`;
 const namesOf = (refs) => ({ names: refs.map(({ classId, kind, key }) => [classId, kind, key]) });
+
+export class TooLargeError extends Error {
+  name = 'TooLargeError';
+  code = 'tooLarge';
+  message = describeProblem(problem('tooLarge', { max: LIMITS.dataBytes }));
+}
 
 /** The edits that meet an SQL condition, as they go on the wire, oldest save first. */
 const readChanges = (db, condition, params) =>
@@ -26,6 +33,8 @@ export const readSendable = (store) =>
 async function putEdits(tx, edits) {
   const rows = edits.map((edit) => {
     const { classId, kind, key, data, basedOn } = edit;
+    // No request could carry it, and every later save would wait behind it.
+    if (JSON.stringify(data).length > LIMITS.dataBytes) throw new TooLargeError();
     tx.touch(kind, classId);
     const derived = { lessonId: lessonIdOf(edit), groupKey: groupKeyOf(edit) };
     return { changeId: tx.newId(), classId, kind, key, basedOn, ...derived, data };

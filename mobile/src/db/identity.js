@@ -8,8 +8,12 @@ export const lessonIdOf = ({ classId, kind, key }) =>
   kind === 'lesson' ? uuidV5(`${classId}/${key}`, LESSON_NAMESPACE) : null;
 
 /** To the teacher, one assessment's results are one record, and so are one period's. */
-export const groupKeyOf = ({ kind, key }) =>
-  kind === 'result' || kind === 'periodResult' ? key.split('/')[0] : key;
+export function groupKeyOf({ kind, key, data }) {
+  if (kind === 'result') return key.split('/')[0];
+  // A period's id may hold a slash, as in "2026/1".
+  if (kind === 'periodResult') return data?.periodId ?? key.slice(0, key.lastIndexOf('/'));
+  return key;
+}
 
 /** Splits items into arrays of those whose `partsOf(item)` are equal, in order of first appearance. */
 export function groupsOf(items, partsOf) {

@@ -87,7 +87,10 @@ export async function putConflictCopies(tx, copies) {
      SELECT $teacher, value ->> 'id', $at, value ->> 'classId', value ->> 'kind', value ->> 'key',
        value ->> 'groupKey', value -> 'mine', value -> 'theirs'
      FROM json_each($rows)`,
-    { at: tx.at, rows: copies.map((copy) => ({ ...copy, groupKey: groupKeyOf(copy) })) },
+    {
+      at: tx.at,
+      rows: copies.map((copy) => ({ ...copy, groupKey: groupKeyOf({ ...copy, data: copy.mine }) })),
+    },
   );
   for (const { classId } of copies) tx.touch('log', classId);
 }

@@ -9,13 +9,20 @@ import { appendLog, putConflictCopies } from '../db/log.js';
 /** Null where there is nothing to act on, which leaves the edit pending. */
 function verdictOf(change, answer) {
   if (!answer) return null;
-  const { status, reason = '', code = 'refused', params = {} } = answer;
+  const { status } = answer;
   let record = answer.record ?? null;
   if (record && record.data === undefined) {
     if (record.rev !== change.changeId) return null;
     record = { ...record, data: change.data };
   }
-  if (status === 'rejected') return { change, record, status, rejection: { reason, code, params } };
+  if (status === 'rejected') {
+    const rejection = {
+      reason: answer.reason ?? '',
+      code: answer.code ?? 'refused',
+      params: answer.params ?? {},
+    };
+    return { change, record, status, rejection };
+  }
   // If the winner says just what she said, there is no difference to show her.
   const agreed = status === 'conflict' && record && sameJson(record.data, change.data);
   return { change, record, status: agreed ? 'ok' : status };

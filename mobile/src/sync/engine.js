@@ -15,6 +15,7 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
   let running = null;
   let retries = 0;
   let cancelTimer = null;
+  let refusedToken = null;
   let stopped = false;
 
   function runAfter(ms, trigger) {
@@ -41,16 +42,18 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
       await logRecovery(store);
     }
     await onSynced(lastSyncAt);
+    refusedToken = null;
     state.set({ ready: true, progress: null, problem: null, lastSyncAt });
   }
 
-  async function fail(error) {
+  async function fail(error, call) {
     const code = error instanceof ApiError ? error.code : 'phone';
     if (code === 'phone' && state.get().problem !== code) report(error);
-    // Losing the signal does not make an expired token good, so she is still asked to sign in.
-    const problem = state.get().problem === 'expired' ? 'expired' : code;
-    if (problem !== 'expired') retryLater();
+    if (code === 'expired') refusedToken = call.token;
     await logFailure(store, code).catch(report);
+    // Losing the signal does not make an expired token good, so she is still asked to sign in.
+    const problem = refusedToken === token ? 'expired' : code;
+    if (problem !== 'expired') retryLater();
     state.set({ problem });
   }
 
@@ -60,11 +63,11 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
       wanted = null;
       cancelTimer?.();
       attempt = new AbortController();
-      const { signal } = attempt;
+      const call = { token, signal: attempt.signal };
       try {
-        await succeed(await synchronize({ store, api, call: { token, signal }, onProgress }, options));
+        await succeed(await synchronize({ store, api, call, onProgress }, options));
       } catch (error) {
-        if (!signal.aborted) await fail(error);
+        if (!call.signal.aborted) await fail(error, call);
       }
     }
     running = null;

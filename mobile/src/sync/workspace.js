@@ -16,11 +16,10 @@ export async function openWorkspace({ device, database, api, clock, report }, te
   const marks = { ready, lastSyncAt: lastSyncAt ?? null };
   const sync = createSync({ store, api, token, clock, report, marks, onSynced });
 
-  // The network also reports when only the signal's strength changes; that must not cut a long download.
+  // The first report only tells how things stand, and must not cut the sync that runs on opening.
   let wasOffline = false;
   const unsubscribe = device.network.subscribe((online) => {
-    const { running, problem } = sync.getState();
-    if (online && (wasOffline || (problem === 'unreachable' && !running))) sync.run('reconnect');
+    if (online && wasOffline) sync.run('reconnect');
     wasOffline = !online;
   });
 
