@@ -1,5 +1,4 @@
 // The four kinds of record: their keys, the order in which they are sent, and which waits for which.
-import { dequal } from 'dequal/lite';
 import { isDate } from './dates.js';
 
 export const KINDS = Object.freeze(['lesson', 'assessment', 'result', 'periodResult']);
@@ -20,8 +19,21 @@ export function parseResultKey(key) {
   return assessmentId ? { assessmentId, studentId } : null;
 }
 
-/** Equal as JSON values, whatever the order of the keys. */
-export const sameJson = (a, b) => dequal(a, b);
+const keysOf = (object) => Object.keys(object).filter((key) => object[key] !== undefined);
+
+/**
+ * Equal as JSON values, whatever the order of the keys. Deep-equal libraries also compare `constructor`
+ * and undefined fields, and so would call our own write, echoed back, a conflict.
+ */
+export function sameJson(a, b) {
+  if (a === null || b === null || typeof a !== 'object' || typeof b !== 'object') return a === b;
+  const keys = keysOf(a);
+  return (
+    Array.isArray(a) === Array.isArray(b) &&
+    keys.length === keysOf(b).length &&
+    keys.every((key) => Object.hasOwn(b, key) && sameJson(a[key], b[key]))
+  );
+}
 
 /** Lower goes first: assessments; lessons and results; period results; deletions of assessments. */
 export function sendRank({ kind, data }) {

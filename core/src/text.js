@@ -1,16 +1,16 @@
 // Text as teachers type it: folded for search, measured one way everywhere, and safe to store.
 
-// With the u flag a whole emoji is one character, so the range matches only a half left alone.
-const ODD = /[\0\ud800-\udfff]/gu;
+// No u flag: Babel's rewrite of it for the phone would also eat the letter before a half emoji.
+const PAIR_OR_ODD = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 const PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
 export const foldText = (text) => text.normalize('NFD').replace(ACCENTS, '').toLowerCase();
 
 /** Drops NUL and half emoji, which PostgreSQL's jsonb refuses. */
-export const cleanText = (text) => text.replace(ODD, '');
+export const cleanText = (text) => text.replace(PAIR_OR_ODD, '$1');
 
-export const isCleanText = (text) => text.search(ODD) === -1;
+export const isCleanText = (text) => cleanText(text) === text;
 
 export const isBlank = (value) => value == null || (typeof value === 'string' && value.trim() === '');
 

@@ -67,13 +67,15 @@ const period = z
   })
   .refine((row) => row.startDate <= row.endDate, 'A period cannot end before it starts');
 
+const time = z.iso.time().overwrite((text) => text.slice(0, 'HH:MM'.length));
+
 const calendarDay = z.object({
   classId: z.string(),
   date,
   isSchoolDay: z.boolean(),
   slots: optional(z.int().min(0).max(99), 0).describe('How many lessons the class has on this day.'),
   label: optional(prose).describe("The holiday's or event's name."),
-  startTimes: optional(z.array(z.iso.time({ precision: -1 })), []).describe('HH:MM for each slot.'),
+  startTimes: optional(z.array(time), []).describe('HH:MM for each slot.'),
 });
 
 // For each list: the fields that name a row, and the lists that its other fields point into.
