@@ -5,6 +5,7 @@ import { contractRouter } from './calls.js';
 import { createFaults } from './faults.js';
 import { NO_JOURNAL, openJournal } from './journal.js';
 import { officeControls } from './office.js';
+import { pageRouter } from './page/router.js';
 import { createSchool } from './school.js';
 
 /** With `file`, `world` is used only the first time; later starts carry on from the file. */
@@ -14,7 +15,9 @@ export async function startSchoolSystem({ world, key = 'stand-in-key', port = 0,
   const office = officeControls(school);
   const calls = [];
 
-  const app = express().disable('etag').use(contractRouter({ school, faults, key, calls }));
+  const app = express()
+    .disable('etag')
+    .use(contractRouter({ school, faults, key, calls }), pageRouter({ school, faults, office }));
   // Loopback only: the page asks for no password.
   const server = app.listen(port, '127.0.0.1');
   // On a busy machine, closing an idle connection races with its reuse and looks like an outage.
@@ -24,6 +27,7 @@ export async function startSchoolSystem({ world, key = 'stand-in-key', port = 0,
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     key,
+    id: school.id,
     calls,
     applied: school.applied,
     world: school.world,

@@ -1,5 +1,5 @@
 // What a school system knows and decides, with no HTTP: the meaning of the four calls.
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { matchesRecord, referenceOf } from '../sample/world.js';
 import { createLedger } from './ledger.js';
 
@@ -9,7 +9,8 @@ export function createSchool(seed, journal) {
   const school = { ledger, world: null, applied: [], refusals: new Set(), pageSize: 500 };
   let teachers, closedPeriods;
 
-  function apply({ world, records = [], write }) {
+  function apply({ id, world, records = [], write }) {
+    school.id ??= id;
     if (world) {
       school.world = world;
       teachers = new Map(world.teachers.map((teacher) => [teacher.id, teacher]));
@@ -81,7 +82,7 @@ export function createSchool(seed, journal) {
   if (!school.world) {
     // A copy, so that two tests can start from one world.
     const { records, ...world } = JSON.parse(JSON.stringify(seed));
-    commit({ world, records });
+    commit({ id: randomUUID(), world, records });
   }
   return school;
 }
