@@ -1,0 +1,38 @@
+// The Express app: the routes that a phone calls.
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { authRoutes } from './auth/routes.js';
+import { requireSession } from './auth/sessions.js';
+import { query } from './database.js';
+import { NotFoundError, SettingsError } from './errors.js';
+import { answerError } from './http/answerError.js';
+import { createRateLimits } from './http/rateLimits.js';
+import { logRequests } from './http/requestLog.js';
+import { syncRoutes } from './sync/routes.js';
+
+export function createApp(parts, { trustedProxies = [], requestsPerWindow } = {}) {
+  const rateLimits = createRateLimits(requestsPerWindow);
+  const guards = { signedIn: [requireSession(parts), rateLimits.perSession], open: rateLimits.perAddress };
+
+  const app = express().disable('etag');
+  try {
+    app.set('trust proxy', trustedProxies);
+  } catch (error) {
+    throw new SettingsError(`TRUSTED_PROXIES must list addresses or subnets (${error.message}).`);
+  }
+
+  app.use(logRequests(parts.logger), helmet(), compression(), (_request, response, next) => {
+    // A phone's HTTP cache would keep students' names after she signs out.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.get('/health', async (_request, response) => {
+    await query(parts.db, 'select 1');
+    response.json({ status: 'ok' });
+  });
+  app.use(syncRoutes(parts, guards), authRoutes(parts, guards));
+  app.use((_request, _response, next) => next(new NotFoundError()));
+  app.use(answerError);
+  return app;
+}

@@ -1,0 +1,54 @@
+// The one way that changes reach the school system. Requests and the worker both call it.
+import { importOfficeEdits } from './import.js';
+import { releaseLease, takeLease, watchReleases } from './lease.js';
+import { planStep } from './plan.js';
+import { postpone, recordPlan, sendBatch } from './send.js';
+import { loadQueue, refreshCopies, startTurn } from './turn.js';
+
+/**
+ * Gives a turn to each of `order.classIds` that has one of `order.changeIds` to deliver, or whose copy is
+ * too old. It waits for a class that someone else holds until `order.deadline`.
+ */
+export async function deliver(parts, order) {
+  let { classIds } = order;
+  do {
+    const watch = watchReleases(parts, classIds);
+    try {
+      const { lease, busy } = await takeLease(parts, { ...order, classIds });
+      if (lease.classes.length > 0) await takeTurn(startTurn(parts, lease, order));
+      else if (busy.length > 0) await watch.wait(order.deadline);
+      classIds = busy;
+    } finally {
+      watch.stop();
+    }
+  } while (classIds.length > 0 && order.deadline.leftMs() > 0);
+}
+
+async function takeTurn(turn) {
+  const { classes } = turn.lease;
+  try {
+    await importOfficeEdits(
+      turn,
+      classes.filter(({ outdated }) => outdated),
+    );
+    if (classes.some(({ queued }) => queued)) await drainQueue(turn);
+  } finally {
+    await releaseLease(turn);
+  }
+}
+
+async function drainQueue(turn) {
+  await loadQueue(turn);
+  while (turn.queue.length > 0) {
+    const plan = planStep(turn);
+    if (plan.doubted.length > 0) {
+      await refreshCopies(turn, plan.doubted);
+    } else if (plan.verdicts.length > 0 || plan.batch.length > 0) {
+      await recordPlan(turn, plan);
+      // After a failed call the rest waits for the worker, so an outage is not met with a run of calls.
+      if (plan.batch.length > 0 && !(await sendBatch(turn, plan.batch))) return;
+    } else {
+      return postpone(turn, plan);
+    }
+  }
+}

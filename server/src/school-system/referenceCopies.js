@@ -1,0 +1,100 @@
+// The server's copy of each teacher's reference document: stored in PostgreSQL, parsed in a bounded cache.
+import { classroomsOf } from '@caderneta/core';
+import { LRUCache } from 'lru-cache';
+import { query } from '../database.js';
+import { REGISTER_CLASSES } from '../delivery/lease.js';
+import { digestText } from '../digest.js';
+
+/** Counted in characters of JSON; a teacher with 14 classes has about half a million. */
+const CACHE_SIZE = 32_000_000;
+
+export const COPY_COLUMNS = `
+  teacher_id as "teacherId", tag, class_ids as "classIds", school_etag as etag, school_digest as digest,
+  checked_at < now() - :cacheAgeMs * interval '1 ms' as expired`;
+
+const FIND = `select ${COPY_COLUMNS} from reference_copies where teacher_id = :teacherId`;
+
+const READ = 'select tag, document from reference_copies where teacher_id = :teacherId';
+
+// Dated from the start of the call, so that a slow, older reply cannot replace a newer one.
+const STORE = `
+  with registered as (${REGISTER_CLASSES})
+  insert into reference_copies (teacher_id, tag, class_ids, document, school_etag, school_digest, checked_at)
+  values (:teacherId, :tag, :classIds, :json, :etag, :digest, now() - :callMs * interval '1 ms')
+  on conflict (teacher_id) do update
+  set (tag, class_ids, document, school_etag, school_digest, checked_at) = (excluded.tag, excluded.class_ids,
+    excluded.document, excluded.school_etag, excluded.school_digest, excluded.checked_at)
+  where reference_copies.checked_at <= excluded.checked_at`;
+
+const CONFIRM = `
+  update reference_copies
+  set school_etag = :etag, checked_at = greatest(checked_at, now() - :callMs * interval '1 ms')
+  where teacher_id = :teacherId and school_digest = :digest`;
+
+export function createReferenceCopies({ db, school, background, timing }) {
+  const parsed = new LRUCache({ maxSize: CACHE_SIZE });
+
+  function remember(tag, document, size) {
+    const classrooms = new Map(classroomsOf(document).map((classroom) => [classroom.id, classroom]));
+    parsed.set(tag, classrooms, { size });
+    return classrooms;
+  }
+
+  async function fetchCopy(teacherId, held) {
+    const startedAt = performance.now();
+    const known = { etag: held?.etag, digest: held?.digest };
+    const { document, etag, digest } = await school.readReference(teacherId, known);
+    const checked = { teacherId, etag, digest, callMs: performance.now() - startedAt };
+    if (!document) {
+      await query(db, CONFIRM, checked);
+      return held;
+    }
+    const json = JSON.stringify(document);
+    const copy = {
+      tag: `"${digestText(json).slice(0, 22)}"`,
+      classIds: document.classes.map(({ id }) => id),
+    };
+    await query(db, STORE, { ...checked, ...copy, json });
+    remember(copy.tag, document, json.length);
+    return copy;
+  }
+
+  /** One teacher's reference for the span of a request or a delivery. `copy` is null until there is one. */
+  function open(teacherId, copy, log) {
+    let refreshing;
+    const reference = {
+      teacherId,
+      copy,
+      /** The school system has confirmed it within this span. */
+      fresh: false,
+
+      /** Asks the school system, once. In an outage the copy stays as it is. */
+      refresh: () =>
+        (refreshing ??= background.run(async () => {
+          reference.copy = await fetchCopy(teacherId, copy);
+          reference.fresh = true;
+        }, log)),
+
+      /** `{ tag, document }`, with the document as JSON text. */
+      read: async () => (await query(db, READ, { teacherId }))[0],
+
+      async classrooms() {
+        if (!reference.copy) return new Map();
+        const cached = parsed.get(reference.copy.tag);
+        if (cached) return cached;
+        const { tag, document } = await reference.read();
+        return remember(tag, JSON.parse(document), document.length);
+      },
+    };
+    return reference;
+  }
+
+  async function load(teacherId, log) {
+    const [copy = null] = await query(db, FIND, { teacherId, cacheAgeMs: timing.cacheAgeMs });
+    const reference = open(teacherId, copy, log);
+    if (!copy || copy.expired) await reference.refresh();
+    return reference;
+  }
+
+  return { open, load };
+}

@@ -1,0 +1,36 @@
+// The two sync routes.
+import { LIMITS, syncRequestSchema } from '@caderneta/core';
+import { Router } from 'express';
+import { startDeadline } from '../deadline.js';
+import { TooLargeError } from '../errors.js';
+import { checkBody, readJson } from '../http/body.js';
+import { openReference } from './reference.js';
+import { syncRecords } from './syncRecords.js';
+
+// Not request.fresh: fetch sends "no-cache" with If-None-Match, and Express then ignores the tag.
+const holdsTag = (request, tag) => request.get('If-None-Match')?.includes(tag);
+
+export function syncRoutes(parts, guards) {
+  const callOf = ({ session, log }) => ({ session, log, deadline: startDeadline(parts.timing.deadlineMs) });
+
+  return Router()
+    .post('/sync/records', guards.signedIn, async (request, response) => {
+      const body = await readJson(request, response);
+      if (body?.changes?.length > LIMITS.changesPerRequest) {
+        throw new TooLargeError(`A request may carry ${LIMITS.changesPerRequest} changes at most.`);
+      }
+      const reply = await syncRecords(parts, callOf(request), checkBody(syncRequestSchema, body));
+      response.locals.logged = { changes: reply.answers.length };
+      response.json(reply);
+    })
+    .get('/sync/reference', guards.signedIn, async (request, response) => {
+      const reference = await openReference(parts, callOf(request), { refresh: true });
+      const unchanged = holdsTag(request, reference.copy.tag);
+      const { tag, document } = unchanged ? reference.copy : await reference.read();
+      response
+        .status(unchanged ? 304 : 200)
+        .set('ETag', tag)
+        .type('json')
+        .send(document);
+    });
+}

@@ -1,0 +1,38 @@
+// One sync: store the phone's changes, deliver them while there is time, answer each, and pull.
+import { waitAtMost } from '../deadline.js';
+import { deliver } from '../delivery/deliver.js';
+import { SchoolOutageError } from '../errors.js';
+import { readAnswers } from './answers.js';
+import { readItem, storeChanges } from './intake.js';
+import { pull } from './pull.js';
+import { openReference } from './reference.js';
+
+export async function syncRecords(parts, call, { changes: sent, cursors, refresh }) {
+  const items = sent.map((item) => readItem(item, call.session.teacherId));
+  const changes = items.filter((item) => !item.problem);
+  const classIds = changes.map((change) => change.classId);
+
+  const reference = await openReference(parts, call, { refresh, classIds });
+  await storeChanges(parts, reference, changes);
+  const ended = await deliverInTime(parts, call, { reference, changes, refresh });
+  const { answers, answered } = await readAnswers(parts.db, reference, items);
+  const { classes, stalled } = await pull(parts.db, reference, { cursors, answered });
+
+  // The import has failed. "More" with nothing in it would only make the phone ask again at once, for ever.
+  if (stalled && ended && answers.length === 0) throw new SchoolOutageError('no copy of these records yet');
+  return { answers, classes, referenceTag: reference.copy.tag };
+}
+
+/** Whether the delivery ended before the deadline. If not, it carries on without the request. */
+function deliverInTime(parts, { deadline, log }, { reference, changes, refresh }) {
+  const order = {
+    classIds: reference.copy.classIds,
+    changeIds: changes.map(({ changeId }) => changeId),
+    references: [reference],
+    refresh,
+    deadline,
+    log,
+  };
+  const ended = parts.background.run(() => deliver(parts, order), log).then(() => true);
+  return waitAtMost(deadline.leftMs(), ended);
+}
