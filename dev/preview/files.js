@@ -1,4 +1,6 @@
 // Stands in for the share sheet: a file is downloaded, and a PDF goes to the browser's print dialog.
+import { withPaperRule } from '../../mobile/src/device/paper.js';
+
 const PRINT_FRAME = 'print-frame';
 
 const dropPrintFrame = () => document.getElementById(PRINT_FRAME)?.remove();
@@ -13,16 +15,15 @@ export const files = {
   async sharePdf({ name, html, landscape = false }) {
     // The frame stays until the next report: in some browsers print() returns while its dialog is open.
     dropPrintFrame();
-    const frame = Object.assign(document.createElement('iframe'), { id: PRINT_FRAME, srcdoc: html });
+    const frame = Object.assign(document.createElement('iframe'), {
+      id: PRINT_FRAME,
+      srcdoc: withPaperRule(html, landscape),
+    });
     frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden';
     await new Promise((resolve) => {
       frame.addEventListener('load', resolve);
       document.body.append(frame);
     });
-
-    const sheet = frame.contentDocument;
-    const paper = `@page { size: A4 ${landscape ? 'landscape' : 'portrait'}; }`;
-    sheet.head.append(Object.assign(sheet.createElement('style'), { textContent: paper }));
     frame.title = name;
     frame.contentWindow.print();
   },

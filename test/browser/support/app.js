@@ -1,5 +1,6 @@
 // One phone running the app: what a teacher does to the phone itself, rather than on a screen.
 import { readFile } from 'node:fs/promises';
+import { lastSyncKey } from '../../../mobile/src/sync/workspace.js';
 import { serveWebExport } from './webExport.js';
 
 const CRASH_REPORT = 'Crash report:';
@@ -36,13 +37,15 @@ export async function attachApp(page, { world, serverUrl }) {
     restart: open,
     close: site.close,
 
-    /** Signs in through the form, as the world's first teacher by default, and waits for Classes. */
-    async signIn(teacher = world.teachers[0]) {
+    /** Signs in through the form, as the world's first teacher by default, and waits for the first sync. */
+    async signIn(teacher = world.teachers[0], { waitForSync = true } = {}) {
       if (!page.url().startsWith(site.url)) await open();
       await page.getByLabel(/^(Usuário|Username)/).fill(teacher.username);
       await password.fill(teacher.password);
       await page.getByRole('button', { name: /^(Entrar|Sign in)$/ }).click();
       await page.getByRole('heading', { name: /^(Turmas|Classes)$/ }).waitFor();
+      if (waitForSync)
+        await page.waitForFunction((key) => localStorage.getItem(key), lastSyncKey(teacher.id));
     },
 
     /** Airplane mode. */

@@ -1,24 +1,13 @@
 // Builds the preview's production web export, and serves it in front of a server.
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import express from 'express';
 import { createApiProxy } from '../../../dev/preview/apiProxy.cjs';
+import { PREVIEW, runExpo } from '../../bundles/expo.js';
 
-const PROJECT = fileURLToPath(new URL('../../../dev/', import.meta.url));
-const EXPORT = `${PROJECT}dist`;
-
-/** Runs Expo's command line in a project's folder, with no need of the internet. */
-export const runExpo = (cwd, args, env = {}) =>
-  promisify(execFile)('npx', ['--no', '--', 'expo', ...args], {
-    cwd,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    maxBuffer: Infinity,
-  });
+const EXPORT = `${PREVIEW}dist`;
 
 export async function buildWebExport() {
-  await runExpo(PROJECT, ['export', '--platform', 'web']);
+  await runExpo(PREVIEW, ['export', '--platform', 'web']);
 }
 
 /** `setReachable(false)` drops every call to the server, while the app itself still loads. */
