@@ -82,10 +82,30 @@ export async function markEdits(tx, marks) {
 /** A verdict is final for its changeId, so a rejected edit goes again as a new save. */
 export async function resaveRejected(tx, condition, params) {
   const rejected = await readChanges(tx, `rejection IS NOT NULL AND ${condition}`, params);
-  return putEdits(
-    tx,
-    rejected.map((change) => ({ ...change, basedOn: [...change.basedOn, change.changeId] })),
+  if (rejected.length === 0) return;
+  const edits = rejected.map((change) => ({ ...change, basedOn: [...change.basedOn, change.changeId] }));
+  const pairs = (await putEdits(tx, edits)).map((basedOn) => basedOn.slice(-2));
+  await tx.run('INSERT INTO resends SELECT $teacher, value ->> 0, value ->> 1 FROM json_each($pairs)', {
+    pairs,
+  });
+}
+
+/**
+ * Who saw a change has seen what it was sent again as. Without this, a form or draft that was opened before
+ * "send again" would make her conflict with herself.
+ */
+async function withResends(tx, edits) {
+  const resends = await tx.list(
+    `WITH RECURSIVE chain (seen, id) AS (
+       SELECT value, value FROM json_each($seen)
+       UNION SELECT seen, resent_as FROM chain CROSS JOIN resends ON teacher_id = $teacher AND change_id = chain.id)
+     SELECT json_array(seen, id) AS item FROM chain WHERE id <> seen`,
+    { seen: edits.flatMap(({ basedOn }) => basedOn) },
   );
+  return edits.map((edit) => {
+    const ids = resends.filter(([seen]) => edit.basedOn.includes(seen)).map(([, id]) => id);
+    return { ...edit, basedOn: [...new Set([...edit.basedOn, ...ids])] };
+  });
 }
 
 /** Saves `[{ classId, kind, key, data, basedOn }]`, and resolves to each one's `basedOn` for its next save. */
@@ -95,7 +115,7 @@ export const saveEdits = (store, edits, { dropDrafts = [], discard = [], settleC
     await deleteDrafts(tx, dropDrafts);
     await deleteConflictCopies(tx, settleConflicts);
     if (edits.length > 0) tx.touch('saved');
-    return putEdits(tx, edits);
+    return putEdits(tx, await withResends(tx, edits));
   });
 
 /** Drops the edits of `[{ classId, kind, key }]`; what the school system holds shows again. */
@@ -104,6 +124,6 @@ export const discardEdits = (store, refs) => store.write((tx) => deleteEdits(tx,
 /** Sends again those of `[{ classId, kind, key }]` that were rejected. */
 export const resendEdits = (store, refs) =>
   store.write(async (tx) => {
-    const resaved = await resaveRejected(tx, NAMED, namesOf(refs));
-    if (resaved.length > 0) tx.touch('saved');
+    await resaveRejected(tx, NAMED, namesOf(refs));
+    tx.touch('saved');
   });

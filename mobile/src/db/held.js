@@ -32,7 +32,7 @@ export async function dropUnconfirmed(tx, classId) {
   if (kinds.length > 0) await tx.run(`DELETE FROM ${unconfirmed}`, { classId });
 }
 
-/** A Map from class id to `{ cursor, more }`. */
+/** A Map from class id to `{ cursor, more }`. The cursor is null for a class that the server left out as empty. */
 export async function readCursors(db) {
   const rows = await db.all('SELECT class_id, cursor, more FROM cursors WHERE teacher_id = $teacher');
   return new Map(rows.map((row) => [row.class_id, { cursor: row.cursor, more: row.more === 1 }]));

@@ -9,11 +9,15 @@ export const rowsOfClass = (table, condition = 'true') =>
   `json((SELECT '[' || coalesce(group_concat(data), '') || ']' FROM ${table}
     WHERE teacher_id = $teacher AND class_id = class.id AND ${condition}))`;
 
+export const ROLL_AND_PERIODS = `'$.students', ${rowsOfClass('students')}, '$.periods', ${rowsOfClass('periods')}`;
+
+const HAS_ALL_RECORDS = '(SELECT NOT more FROM cursors WHERE teacher_id = $teacher AND class_id = class.id)';
+
 export const CLASS = `json_set(class.data,
   '$.school', json(${shared('schools', 'schoolId')}),
   '$.component', json(${shared('components', 'componentId')}),
   '$.rule', json(${shared('rules', 'assessmentRuleId')}),
-  '$.partial', json(iif((SELECT more FROM cursors WHERE teacher_id = $teacher AND class_id = class.id), 'true', 'false')))`;
+  '$.partial', json(iif(${HAS_ALL_RECORDS}, 'false', 'true')))`;
 
 /**
  * The assigned classes, each with its `school`, `component` and `rule`. `partial` is true while only some
@@ -22,34 +26,28 @@ export const CLASS = `json_set(class.data,
 export const readClasses = (store) =>
   store.list(`SELECT ${CLASS} AS item FROM classes class WHERE teacher_id = $teacher ORDER BY position`);
 
-/** One class with all its reference data, or null if it is not assigned. */
-export async function readClassroom(store, classId) {
-  const [found] = await store.list(
-    `SELECT json_object('row', ${CLASS}, 'students', ${rowsOfClass('students')},
-       'periods', ${rowsOfClass('periods')}, 'calendarDays', ${rowsOfClass('calendar_days')}) AS item
-     FROM classes class WHERE teacher_id = $teacher AND id = $classId`,
-    { classId },
-  );
-  if (!found) return null;
-  const { row, ...lists } = found;
-  const { school, component, rule } = row;
-  return classroomsOf({
-    ...lists,
-    classes: [row],
-    schools: [school],
-    components: [component],
-    rules: [rule],
-  })[0];
+function classroomOf({ students, periods, calendarDays = [], ...row }) {
+  const named = { schools: [row.school], components: [row.component], rules: [row.rule] };
+  return classroomsOf({ ...named, classes: [row], students, periods, calendarDays })[0];
 }
+
+async function readOne(store, sql, classId) {
+  const [found] = await store.list(`${sql} WHERE teacher_id = $teacher AND id = $classId`, { classId });
+  return found ? classroomOf(found) : null;
+}
+
+/** One class with all its reference data, or null if it is not assigned. */
+export const readClassroom = (store, classId) =>
+  readOne(
+    store,
+    `SELECT json_set(${CLASS}, ${ROLL_AND_PERIODS}, '$.calendarDays', ${rowsOfClass('calendar_days')}) AS item
+     FROM classes class`,
+    classId,
+  );
 
 /**
  * What is kept of a class that is no longer assigned, to show the work left in it: a classroom with no
- * calendar, and with `assessments` (their data). Null for a class that is assigned or never was.
+ * `days`, and with `assessments` (their data). Null for a class that is assigned or never was.
  */
-export async function readFormerClassroom(store, classId) {
-  const [classroom = null] = await store.list(
-    'SELECT data AS item FROM former_classes WHERE teacher_id = $teacher AND id = $classId',
-    { classId },
-  );
-  return classroom;
-}
+export const readFormerClassroom = (store, classId) =>
+  readOne(store, 'SELECT data AS item FROM former_classes', classId);

@@ -1,6 +1,6 @@
 // Replaces all reference data in one transaction. It never deletes an edit, a draft or a conflict copy.
 import { resaveRejected } from './edits.js';
-import { CLASS, rowsOfClass } from './reference.js';
+import { CLASS, ROLL_AND_PERIODS, rowsOfClass } from './reference.js';
 
 const NOT_ASSIGNED = 'classNotAssigned';
 const LISTED = '(SELECT value FROM json_each($ids))';
@@ -21,8 +21,7 @@ const TABLES = {
 async function retireClasses(tx, ids) {
   await tx.run(
     `INSERT OR REPLACE INTO former_classes (teacher_id, id, data)
-     SELECT $teacher, id, json_set(${CLASS},
-       '$.students', ${rowsOfClass('students')}, '$.periods', ${rowsOfClass('periods')},
+     SELECT $teacher, id, json_set(${CLASS}, ${ROLL_AND_PERIODS},
        '$.assessments', ${rowsOfClass('entries', `kind = 'assessment' AND data <> 'null'`)})
      FROM classes class WHERE teacher_id = $teacher AND id NOT IN ${LISTED}`,
     { ids },

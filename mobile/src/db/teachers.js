@@ -1,4 +1,5 @@
 // The teachers who have data on this phone. At most one of them is signed in.
+import { putCursors } from './held.js';
 
 /** Another teacher's rows stay as they are, for when she signs in again. */
 export const admitTeacher = (database, { id, networkId, name, sessionExpiresAt }) =>
@@ -28,11 +29,23 @@ export const removeTeacher = (database, id) =>
 export const eraseDeleted = (database) =>
   database.enqueue((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
 
-/** `ready` says that the first sync has finished. */
+const WITHOUT_CURSOR = `classes WHERE teacher_id = $teacher
+  AND id NOT IN (SELECT class_id FROM cursors WHERE teacher_id = $teacher)`;
+
+/** `ready`: the first sync has finished. `behind`: a class has not been pulled yet. */
 export async function readSyncMarks(store) {
-  const [row] = await store.all('SELECT ready, reference_tag FROM teachers WHERE id = $teacher');
-  return { ready: row?.ready === 1, referenceTag: row?.reference_tag ?? null };
+  const [row] = await store.all(
+    `SELECT ready, reference_tag, EXISTS (SELECT 1 FROM ${WITHOUT_CURSOR}) AS behind
+     FROM teachers WHERE id = $teacher`,
+  );
+  return { ready: row.ready === 1, behind: row.behind === 1, referenceTag: row.reference_tag };
 }
 
-export const markReady = (store) =>
-  store.write((tx) => tx.run('UPDATE teachers SET ready = 1 WHERE id = $teacher'));
+/** Ends a sync that pulled everything. A class that the server left out has no records. */
+export const markCaughtUp = (store) =>
+  store.write(async (tx) => {
+    await tx.run('UPDATE teachers SET ready = 1 WHERE id = $teacher');
+    const empty = await tx.all(`SELECT id AS classId FROM ${WITHOUT_CURSOR}`);
+    await putCursors(tx, empty);
+    for (const { classId } of empty) tx.touch('reference', classId);
+  });

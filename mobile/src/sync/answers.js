@@ -54,9 +54,9 @@ function conflictCopyOf({ change: { changeId, classId, kind, key, data }, record
   return { id: changeId, classId, kind, key, mine: data, theirs: record?.data ?? null };
 }
 
-/** Resolves to `{ undecided }`: how many of the changes sent have no verdict yet. */
+/** Resolves to how many of the changes sent have no verdict yet. */
 export async function applyAnswers(tx, changes, answers) {
-  if (changes.length === 0) return { undecided: 0 };
+  if (changes.length === 0) return 0;
   const answerOf = new Map(answers.map((answer) => [answer.changeId, answer]));
   const verdicts = changes.map((change) => verdictOf(change, answerOf.get(change.changeId))).filter(Boolean);
 
@@ -79,5 +79,5 @@ export async function applyAnswers(tx, changes, answers) {
   // What needs her attention goes last, so that a month of accepted lessons cannot push it out of the log.
   await appendLog(tx, logLinesOf([...ok, ...rejected, ...conflicts]));
 
-  return { undecided: edits.size - settled.length - rejected.length };
+  return edits.size - settled.length - rejected.length;
 }

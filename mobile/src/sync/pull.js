@@ -1,6 +1,11 @@
 // Stores pulled pages, each in the transaction that stores its cursor.
 import { doubtRecords, dropUnconfirmed, putCursors, putRecords, readCursors } from '../db/held.js';
 
+export const cursorsToSend = (held) =>
+  Object.fromEntries(
+    [...held].flatMap(([classId, { cursor }]) => (cursor === null ? [] : [[classId, cursor]])),
+  );
+
 export function hasNews({ classId, reset, records, cursor, more }, asked) {
   const held = asked.get(classId);
   return reset || records.length > 0 || cursor !== held?.cursor || Boolean(more) !== held.more;

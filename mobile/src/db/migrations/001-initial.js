@@ -50,8 +50,13 @@ export const initial = `
     UNIQUE (teacher_id, change_id)
   );
 
+  CREATE TABLE resends (
+    ${OWNER}, change_id TEXT NOT NULL, resent_as TEXT NOT NULL,
+    PRIMARY KEY (teacher_id, change_id, resent_as)
+  ) WITHOUT ROWID;
+
   CREATE TABLE cursors (
-    ${OWNER}, class_id TEXT NOT NULL, cursor TEXT NOT NULL, more INTEGER NOT NULL,
+    ${OWNER}, class_id TEXT NOT NULL, cursor TEXT, more INTEGER NOT NULL,
     PRIMARY KEY (teacher_id, class_id)
   ) WITHOUT ROWID;
 
