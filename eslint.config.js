@@ -61,7 +61,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.{js,cjs}', '{server,dev,test,bench}/**', ...TESTS],
+    files: ['*.js', '**/*.cjs', '{server,dev,test,bench}/**', ...TESTS],
     languageOptions: { globals: globals.node },
   },
   { files: ['**/*.test.jsx', 'test/phone/**'], languageOptions: { globals: globals.jest } },

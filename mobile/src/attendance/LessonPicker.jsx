@@ -1,0 +1,56 @@
+// The roll call's date and slot.
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
+import { useTexts } from '../i18n/useTexts.js';
+import { Button } from '../ui/Button.jsx';
+import { layout } from '../ui/layout.js';
+import { Select } from '../ui/Select.jsx';
+import { slotsText } from './wording.js';
+
+/** `day` is from slotsOfDay. `together` also offers the day's unrecorded slots as one roll call. */
+export function LessonPicker({ classroom, date, slots, day, together, onDate, onSlots }) {
+  const texts = useTexts();
+  const { t, format } = texts;
+  const [picking, setPicking] = useState(false);
+
+  const free = day.filter(({ recorded }) => !recorded).map(({ slot }) => slot);
+  const choices = [...day.map(({ slot }) => [slot]), ...(together && free.length > 1 ? [free] : []), slots];
+  const labelOf = (choice) => {
+    const name = slotsText(texts, choice);
+    const recorded = choice.length === 1 && day.some((each) => each.slot === choice[0] && each.recorded);
+    return recorded ? t('attendance.slotRecorded', { name }) : name;
+  };
+  const options = [...new Map(choices.map((choice) => [choice.join(), labelOf(choice)]))];
+
+  return (
+    <View style={layout.wrap}>
+      <Button
+        look="outline"
+        icon="calendar"
+        label={format.weekdayAndDay(date)}
+        aria-label={`${t('common.date')}: ${format.weekdayAndDay(date)}`}
+        onPress={() => setPicking(true)}
+        style={layout.grow}
+      />
+      {day.length > 0 && (
+        <Select
+          label={t('attendance.slot')}
+          value={slots.join()}
+          options={options.map(([value, label]) => ({ value, label }))}
+          onChange={onSlots}
+          style={layout.grow}
+        />
+      )}
+      {picking && (
+        <SchoolDayDialog
+          title={t('attendance.pickDate')}
+          classroom={classroom}
+          date={date}
+          onPick={onDate}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}

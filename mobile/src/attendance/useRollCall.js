@@ -1,0 +1,60 @@
+// The open roll call: its form, what stops it from being saved, and what she can do to it.
+import { checkChange, lessonDateProblem, problem as problemOf, slotsOn } from '@caderneta/core';
+import { useToday } from '../data/useClock.js';
+import { useDraft } from '../data/useDraft.js';
+import { problemText } from '../i18n/problemText.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { goBack } from '../links.js';
+import { useToast } from '../ui/Toast.jsx';
+import { editsOf, savePlan, withAllPresent, withMark, withNote } from './form.js';
+
+function calendarProblem(classroom, { date, lessons }, today) {
+  const lost = lessons.find(({ slot }) => !slotsOn(classroom, date).includes(slot));
+  return (
+    lessonDateProblem(classroom, date, today) ??
+    (lost ? problemOf('slotOutOfRange', { slot: lost.slot }) : null)
+  );
+}
+
+export function useRollCall(classroom, opening) {
+  const texts = useTexts();
+  const today = useToday();
+  const toast = useToast();
+  const draft = useDraft(opening.name, opening.saved, opening.restored);
+  const { form, change } = draft;
+
+  function mark(studentId, next, slot) {
+    // Undoing All present after this would take this mark with it.
+    toast(null);
+    change((latest) => withMark(latest, studentId, next, slot));
+  }
+
+  function markAllPresent() {
+    const { lessons } = form;
+    change((latest) => withAllPresent(latest, classroom.students));
+    toast(texts.t('attendance.allMarked'), { onUndo: () => change((latest) => ({ ...latest, lessons })) });
+  }
+
+  async function save() {
+    const refusal = editsOf(classroom, form)
+      .map((edit, index) =>
+        checkChange(edit, { classroom, today, held: { get: () => form.lessons[index].saved } }),
+      )
+      .find(Boolean);
+    if (refusal) toast(problemText(texts, refusal));
+    else if (await draft.save((latest) => savePlan(classroom, latest))) {
+      toast(texts.t('attendance.saved', { count: form.lessons.length }));
+      goBack();
+    }
+  }
+
+  return {
+    draft,
+    problem: calendarProblem(classroom, form, today),
+    mark,
+    markAllPresent,
+    note: (studentId, text) => change((latest) => withNote(latest, studentId, text)),
+    write: (fields) => change((latest) => ({ ...latest, ...fields })),
+    save,
+  };
+}

@@ -1,0 +1,39 @@
+// Her classes by school, each with its sync badge.
+import { Fragment } from 'react';
+import { groupsOf } from '../db/identity.js';
+import { dotted } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { openClass } from '../links.js';
+import { CountsBadge } from '../outbox/SyncBadge.jsx';
+import { useUnsentCounts } from '../outbox/reads.js';
+import { RowCard } from '../ui/Card.jsx';
+import { Heading } from '../ui/Heading.jsx';
+import { Row } from '../ui/Row.jsx';
+import { classTitle } from './wording.js';
+
+// Numeric, so that Turma 82 comes before Turma 101.
+const names = new Intl.Collator('pt-BR', { numeric: true });
+const bySchoolAndName = (a, b) =>
+  names.compare(a.school.name, b.school.name) || names.compare(classTitle(a), classTitle(b));
+
+export function ClassList({ classes }) {
+  const { t } = useTexts();
+  const counts = useUnsentCounts();
+  return groupsOf([...classes].sort(bySchoolAndName), (row) => row.schoolId).map((rows) => (
+    <Fragment key={rows[0].schoolId}>
+      <Heading>{rows[0].school.name}</Heading>
+      <RowCard>
+        {rows.map((row) => (
+          <Row
+            key={row.id}
+            title={classTitle(row)}
+            detail={dotted(row.grade, t(`common.shift.${row.shift}`))}
+            end={counts && <CountsBadge counts={counts[row.id]} partial={row.partial} />}
+            chevron={false}
+            onPress={() => openClass(row.id)}
+          />
+        ))}
+      </RowCard>
+    </Fragment>
+  ));
+}

@@ -1,0 +1,14 @@
+// A class's periods as tabs. A closed one has a padlock.
+import { useTexts } from '../i18n/useTexts.js';
+import { Tabs } from '../ui/Tabs.jsx';
+
+/** `before` and `after` are further `{ value, label }` tabs. */
+export function PeriodTabs({ classroom, before = [], after = [], ...tabs }) {
+  const { t } = useTexts();
+  const periods = classroom.periods.map(({ id, name, closed }) => ({
+    value: id,
+    label: name,
+    icon: closed ? 'lock-outline' : undefined,
+  }));
+  return <Tabs label={t('common.period')} options={[...before, ...periods, ...after]} {...tabs} />;
+}

@@ -1,0 +1,59 @@
+// One student in a list: roll number, name, and a control or a figure at the end.
+import { displayName } from '@caderneta/core';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTexts } from '../i18n/useTexts.js';
+import { colors, sizes, space } from '../theme.js';
+import { Text } from '../ui/Text.jsx';
+import { enrolmentText } from './wording.js';
+
+/** `caption` goes under the name. With `onPress`, the name is a button, and `hint` says what it opens. */
+export function StudentLine({ student, caption, captionColor, greyed = false, hint, onPress, children }) {
+  const names = (
+    <>
+      <Text color={greyed ? 'quiet' : 'text'}>{displayName(student)}</Text>
+      {caption ? (
+        <Text kind="small" color={captionColor} numberOfLines={3}>
+          {caption}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <View style={[styles.line, greyed && styles.greyed]}>
+      <Text kind="small" maxFontSizeMultiplier={1.2} style={styles.number}>
+        {student.rollNumber}
+      </Text>
+      {onPress ? (
+        <Pressable role="button" accessibilityHint={hint} onPress={onPress} style={nameStyle}>
+          {names}
+        </Pressable>
+      ) : (
+        <View style={styles.names}>{names}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A student who is not in the class on `date`: grey, with the reason in place of a control. */
+export function NotEnrolledLine({ student, date, caption }) {
+  const texts = useTexts();
+  return (
+    <StudentLine student={student} caption={caption} greyed>
+      <Text kind="small" style={styles.reason}>
+        {enrolmentText(texts, student, date)}
+      </Text>
+    </StudentLine>
+  );
+}
+
+const nameStyle = ({ pressed }) => [styles.names, pressed && styles.pressed];
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs, paddingRight: 6 },
+  greyed: { backgroundColor: colors.page },
+  number: { width: 36, paddingRight: space.sm, textAlign: 'right' },
+  names: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingRight: space.xs },
+  pressed: { opacity: 0.6 },
+  reason: { maxWidth: '48%', paddingRight: space.sm, textAlign: 'right' },
+});

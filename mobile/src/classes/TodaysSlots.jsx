@@ -1,0 +1,72 @@
+// The top of a class's home: today's lessons, and the way into the roll call.
+import { countMarks, isSchoolDay, slotsOn } from '@caderneta/core';
+import { View } from 'react-native';
+import { useEntries } from '../data/reads.js';
+import { useToday } from '../data/useClock.js';
+import { dotted } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { openClass } from '../links.js';
+import { Button } from '../ui/Button.jsx';
+import { Card } from '../ui/Card.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { layout } from '../ui/layout.js';
+import { Text } from '../ui/Text.jsx';
+
+export function TodaysSlots({ classroom }) {
+  const { t } = useTexts();
+  const today = useToday();
+  const lessons = useEntries(classroom.id, 'lesson', { prefix: today });
+  const slots = slotsOn(classroom, today);
+  return (
+    <Card>
+      <View style={layout.tight}>
+        <Text kind="strong" role="heading" aria-level={2}>
+          {t('classes.todaysLessons')}
+        </Text>
+        {slots.length === 0 && <NoLessons classroom={classroom} today={today} />}
+        {slots.map((slot) => {
+          const lesson = lessons?.find(({ data }) => data.slot === slot)?.data;
+          const time = classroom.days[today].startTimes[slot - 1];
+          return (
+            <View key={slot} style={layout.line}>
+              <Icon
+                name={lesson ? 'check-circle' : 'clock-outline'}
+                color={lesson ? 'good' : 'quiet'}
+                size={16}
+              />
+              <Text kind="small" style={layout.fill}>
+                {dotted(
+                  time
+                    ? t('attendance.slotAt', { slot, time })
+                    : t('attendance.slots', { count: 1, slots: slot }),
+                  lesson && t('attendance.presentOf', countMarks(classroom.students, lesson)),
+                )}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      <Button
+        icon="account-check-outline"
+        label={t('attendance.title')}
+        onPress={() => openClass(classroom.id, 'roll-call')}
+      />
+    </Card>
+  );
+}
+
+function NoLessons({ classroom, today }) {
+  const { t, format } = useTexts();
+  const next = Object.keys(classroom.days)
+    .sort()
+    .find((date) => date > today && slotsOn(classroom, date).length > 0);
+  return (
+    <Text kind="small">
+      {dotted(
+        t(isSchoolDay(classroom, today) ? 'classes.noLessonToday' : 'classes.dayOffToday'),
+        classroom.days[today]?.label,
+        next && t('classes.nextLesson', { date: format.weekdayAndDay(next) }),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,6 @@
+export const timeline = {
+  title: 'Timeline',
+  all: 'All',
+  assessment: 'Assessment',
+  empty: 'No lessons or assessments yet.',
+};

@@ -1,0 +1,45 @@
+// Shares a record as a text file, so that the school office can enter what the app can no longer send.
+import { strToU8 } from 'fflate';
+import { classTitle } from '../classes/wording.js';
+import { useShare } from '../data/useShare.js';
+import { dotted } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { Button } from '../ui/Button.jsx';
+import { recordFields, recordTitle } from './wording.js';
+
+// Without this mark, some viewers guess another encoding and garble the accents.
+const UTF8_MARK = '\uFEFF';
+
+export function ShareRecordButton({ group, datas, style }) {
+  const texts = useTexts();
+  const { share, sharing } = useShare();
+
+  function shareText(files) {
+    const title = recordTitle(texts, group);
+    const lines = [
+      dotted(group.classroom.school.name, classTitle(group.classroom)),
+      title,
+      '',
+      ...recordFields(texts, group, datas).map(({ label, value }) => `${label}: ${value}`),
+    ];
+    const bytes = strToU8(`${UTF8_MARK}${lines.join('\n')}\n`);
+    return files.share({
+      name: texts.t('outbox.fileName'),
+      bytes,
+      mimeType: 'text/plain',
+      uti: 'public.plain-text',
+      title,
+    });
+  }
+
+  return (
+    <Button
+      look="outline"
+      icon="share-variant-outline"
+      label={texts.t('common.share')}
+      busy={sharing}
+      onPress={() => share(shareText)}
+      style={style}
+    />
+  );
+}

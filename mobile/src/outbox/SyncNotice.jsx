@@ -1,0 +1,24 @@
+// Why records are not leaving the phone just now, and what she can do about it.
+import { router } from 'expo-router';
+import { useOnline, useSyncState } from '../data/useSync.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { Notice } from '../ui/Notice.jsx';
+
+export function SyncNotice() {
+  const { t } = useTexts();
+  const online = useOnline();
+  const problem = useSyncState('problem');
+  if (problem === 'expired') {
+    const signIn = { label: t('account.signInAgain'), onPress: () => router.navigate('/sign-in-again') };
+    return <Notice icon="account-clock-outline" text={t('outbox.problem.expired')} actions={[signIn]} />;
+  }
+  if (!online) return <Notice icon="wifi-off" text={t('outbox.problem.offline')} />;
+  if (!problem) return null;
+  return (
+    <Notice
+      tone={problem === 'phone' ? 'bad' : 'waiting'}
+      icon="cloud-off-outline"
+      text={t(`outbox.problem.${problem}`)}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+// One lesson or assessment in the timeline: its type, date, summary and sync state.
+import { countMarks, gradingProgress } from '@caderneta/core';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { slotsText } from '../attendance/wording.js';
+import { gradingText } from '../grades/wording.js';
+import { dotted } from '../i18n/format.js';
+import { problemText } from '../i18n/problemText.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { openRecord } from '../outbox/openRecord.js';
+import { EntriesBadge } from '../outbox/SyncBadge.jsx';
+import { space } from '../theme.js';
+import { Icon } from '../ui/Icon.jsx';
+import { layout } from '../ui/layout.js';
+import { Text } from '../ui/Text.jsx';
+
+const WORDING = {
+  lesson: (texts, students, { data }) => ({
+    icon: 'account-check-outline',
+    type: slotsText(texts, [data.slot]),
+    summary: texts.t('attendance.presentOf', countMarks(students, data)),
+    detail: data.content,
+  }),
+  assessment: (texts, students, { data, results }, today) => ({
+    icon: 'clipboard-text-outline',
+    type: texts.t('timeline.assessment'),
+    summary: data.title,
+    detail: gradingText(
+      texts,
+      gradingProgress(
+        students,
+        data,
+        results.map((result) => result.data),
+      ),
+      data.date > today,
+    ),
+  }),
+};
+
+export function TimelineRow({ classroom, item, today }) {
+  const texts = useTexts();
+  const { icon, type, summary, detail } = WORDING[item.kind](texts, classroom.students, item, today);
+  const entries = [item, ...(item.results ?? [])];
+  const rejection = entries.find((entry) => entry.rejection)?.rejection;
+  return (
+    <TouchableRipple role="button" onPress={() => openRecord(item)} style={styles.row}>
+      <>
+        <View style={layout.line}>
+          <Icon name={icon} size={18} />
+          <Text kind="label" color="navy" style={layout.fill}>
+            {dotted(type, texts.format.weekdayAndDay(item.data.date))}
+          </Text>
+          <EntriesBadge entries={entries} />
+        </View>
+        <Text kind="strong">{summary}</Text>
+        {detail ? (
+          <Text kind="small" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+        {rejection && (
+          <Text kind="small" color="bad">
+            {problemText(texts, rejection, classroom.rule)}
+          </Text>
+        )}
+      </>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md } });

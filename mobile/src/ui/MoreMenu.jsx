@@ -1,0 +1,51 @@
+// The three dots in a header, and the less frequent actions behind them.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useTexts } from '../i18n/useTexts.js';
+import { colors, corners, space } from '../theme.js';
+import { IconButton } from './Button.jsx';
+import { Row } from './Row.jsx';
+
+/**
+ * `items` are Row props; false ones are left out. It is no system modal, since iOS cannot present the dialog
+ * or share sheet that an item opens while another modal is closing.
+ */
+export function MoreMenu({ items }) {
+  const { t } = useTexts();
+  const [open, setOpen] = useState(false);
+  const choose = (item) => {
+    setOpen(false);
+    item.onPress();
+  };
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        color="onNavy"
+        label={t('common.more')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Portal>
+          <Modal
+            visible
+            overlayAccessibilityLabel={t('common.close')}
+            onDismiss={() => setOpen(false)}
+            style={styles.corner}
+            contentContainerStyle={styles.menu}
+          >
+            {items.filter(Boolean).map((item) => (
+              <Row key={item.title} {...item} chevron={false} onPress={() => choose(item)} />
+            ))}
+          </Modal>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { justifyContent: 'flex-start', alignItems: 'flex-end', padding: space.sm },
+  menu: { width: 296, paddingVertical: space.xs, borderRadius: corners.card, backgroundColor: colors.card },
+});
