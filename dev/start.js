@@ -24,7 +24,7 @@ async function run() {
 
   const { school, server, close } = await startBackEnd(environment, { file: FILE, fresh });
   const serverUrl = `http://${host}:${new URL(server.url).port}`;
-  console.log(welcome({ previewUrl: !phone && `http://localhost:${METRO_PORT}`, serverUrl, school }));
+  console.log(welcome({ phone, appUrl: `http://${host}:${METRO_PORT}`, serverUrl, school }));
 
   const metro = phone ? startForPhone(serverUrl, go ? ['--go'] : []) : startPreview(server.url);
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, () => metro.kill());

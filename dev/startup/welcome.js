@@ -8,11 +8,11 @@ function loginLine(world, { id, username, about }) {
   return `    ${username.padEnd(8)} ${about}${over ? ' (this year is over: start afresh for a new one)' : ''}`;
 }
 
-export function welcome({ previewUrl, serverUrl, school }) {
+export function welcome({ phone, appUrl, serverUrl, school }) {
   const lines = [
     'Caderneta is running. Ctrl-C ends it.',
     '',
-    `  App            ${previewUrl ? `${previewUrl} (the first load can take a minute)` : 'scan the QR code below'}`,
+    `  App            ${appUrl} (${phone ? 'on a terminal, a QR code follows' : 'the first load can take a minute'})`,
     `  Server         ${serverUrl}`,
     `  School system  ${school ? `${school.url} (a stand-in: see records arrive, or make it fail)` : 'SCHOOL_SYSTEM_URL'}`,
   ];
