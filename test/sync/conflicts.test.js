@@ -75,6 +75,28 @@ scenario(
   },
 );
 
+scenario(
+  'a stale form does not overwrite a later save on the same phone',
+  async ({ phone, assertSynced }) => {
+    const [stale, agreeing] = [
+      await phone.openForm(mine, lesson('', { slot: 2 })),
+      await phone.openForm(mine),
+    ];
+    const [basedOn] = await phone.save(theirs);
+    const beside = lesson('Outra aula', { slot: 2 });
+    assert.deepEqual(await stale.save(mine, beside), [[], (await phone.entry(beside)).basedOn]);
+    assert.deepEqual(await agreeing.save(theirs), [basedOn]);
+    await assertConflicts(phone, [mine, theirs]);
+    assert.deepEqual(
+      [(await phone.conflicts())[0].local, (await phone.log())[0].outcome],
+      [true, 'conflict'],
+    );
+
+    await phone.sync('save');
+    await assertSynced(phone, theirs, beside);
+  },
+);
+
 scenario('saved twice from one form', async ({ phone, assertSynced, writesTo }) => {
   const [one, two, three] = ['Um', 'Dois', 'Três'].map((content) => lesson(content));
   const form = await phone.openForm(one);

@@ -1,78 +1,30 @@
 // The phone's database on its own: transactions, migrations, views, counts and query plans.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { classroomsOf, referenceSchema } from '@caderneta/core';
+import { classroomsOf } from '@caderneta/core';
 import {
   assessmentId,
   assessmentRecord,
   lessonRecord,
   marksFor,
   periodResultRecord,
-  referenceOf,
   resultRecord,
-  smallWorld,
 } from '../../dev/sample/index.js';
 import { MIGRATIONS, prepareDatabase } from '../../mobile/src/db/database.js';
 import { readDraft, writeDraft } from '../../mobile/src/db/drafts.js';
 import { discardEdits, readSendable, saveEdits } from '../../mobile/src/db/edits.js';
+import { putCursors, readCursors } from '../../mobile/src/db/held.js';
 import { readLog } from '../../mobile/src/db/log.js';
 import { readEntries, readEntry } from '../../mobile/src/db/records.js';
 import { readClassroom, readFormerClassroom } from '../../mobile/src/db/reference.js';
 import { replaceReference } from '../../mobile/src/db/replaceReference.js';
-import { createStore } from '../../mobile/src/db/store.js';
-import { admitTeacher, markCaughtUp } from '../../mobile/src/db/teachers.js';
+import { markCaughtUp } from '../../mobile/src/db/teachers.js';
 import { readSignOutCounts, readUnsentCounts, readUnsentGroups } from '../../mobile/src/db/unsent.js';
-import { applyAnswers } from '../../mobile/src/sync/answers.js';
-import { openSqlite } from '../support/sqlite.js';
-
-const world = smallWorld({ classes: 3, students: 12 });
-const referenceFor = (teacherId) => referenceSchema.parse(referenceOf(world, teacherId));
-const draft = { classId: 'c1', form: 'rollCall', key: 'today' };
-
-async function open() {
-  const sqlite = openSqlite();
-  const database = await prepareDatabase(sqlite);
-  await admitTeacher(database, { ...world.teachers[0], sessionExpiresAt: '' });
-  const reported = [];
-  let minute = 0;
-  const now = () => new Date((minute += 1) * 60_000);
-  const store = createStore(database, 't1', {
-    newId: randomUUID,
-    now,
-    report: (error) => reported.push(error),
-  });
-  await replaceReference(store, referenceFor('t1'), 'tag');
-
-  const save = (...records) =>
-    saveEdits(
-      store,
-      records.map((record) => ({ ...record, basedOn: [] })),
-    );
-
-  /** Answers each pending change with `statusOf(change)`. */
-  async function answer(statusOf) {
-    const changes = await readSendable(store);
-    const answers = changes.map((change) => {
-      const { changeId, kind, key } = change;
-      const records = {
-        ok: { kind, key, rev: changeId, remoteId: 'R1' },
-        conflict: { kind, key, rev: 'x', data: null },
-      };
-      return {
-        changeId,
-        status: statusOf(change),
-        reason: 'period closed',
-        record: records[statusOf(change)],
-      };
-    });
-    await store.write((tx) => applyAnswers(tx, changes, answers));
-  }
-  return { sqlite, store, save, answer, reported };
-}
+import { applyPages, openPages } from '../../mobile/src/sync/pull.js';
+import { draft, openStore, referenceFor } from './store.js';
 
 test('a write that fails leaves nothing behind, and spares the one beside it', async () => {
-  const { store, save, reported } = await open();
+  const { store, save, reported } = await openStore();
   await writeDraft(store, draft, 'typed');
   const heard = [];
   store.subscribe(() => assert.fail('a faulty listener'));
@@ -85,11 +37,11 @@ test('a write that fails leaves nothing behind, and spares the one beside it', a
   ]);
   assert.deepEqual([failed.reason.code, saved.status, reported.length], ['tooLarge', 'fulfilled', 1]);
   assert.equal(await readDraft(store, draft), 'typed');
-  assert.deepEqual(heard, [{ topics: ['saved', 'lesson'], classIds: ['c1'] }]);
+  assert.deepEqual(heard, [{ topics: ['lesson', 'saved'], classIds: ['c1'] }]);
 });
 
 test('a migration that fails leaves the earlier format whole', async () => {
-  const { sqlite, store, save } = await open();
+  const { sqlite, store, save } = await openStore();
   await save(lessonRecord());
   await assert.rejects(
     prepareDatabase(sqlite, [...MIGRATIONS, 'DELETE FROM edits; DROP TABLE missing']),
@@ -100,7 +52,7 @@ test('a migration that fails leaves the earlier format whole', async () => {
 });
 
 test('text and numbers come back exactly as saved', async () => {
-  const { store, save, answer } = await open();
+  const { store, save, answer } = await openStore();
   const content = `'); DROP TABLE edits; -- "$teacher" \\n\n\0 ção 🍕 \ud83c`;
   const record = lessonRecord({ content, unknown: [0.1, 6.1, 1e21, '007', 'null', '{"a":1}', null, true] });
   await save(record);
@@ -110,7 +62,7 @@ test('text and numbers come back exactly as saved', async () => {
 });
 
 test('a range of dates includes both ends, and a key is not a prefix', async () => {
-  const { store, save, answer } = await open();
+  const { store, save, answer } = await openStore();
   await save(...['2026-05-19', '2026-05-21', '2026-05-22'].map((date) => lessonRecord({ date })));
   await answer(() => 'ok');
   await save(lessonRecord({ date: '2026-05-21' }), lessonRecord({ date: '2026-05-20', slot: 10 }));
@@ -123,7 +75,7 @@ test('a range of dates includes both ends, and a key is not a prefix', async () 
 });
 
 test('a classroom reads back whole, and is partial until its records are in', async () => {
-  const { store } = await open();
+  const { store } = await openStore();
   const [, classroom] = classroomsOf(referenceFor('t1'));
   assert.deepEqual(await readClassroom(store, 'c2'), { ...classroom, partial: true });
   await markCaughtUp(store);
@@ -131,7 +83,7 @@ test('a classroom reads back whole, and is partial until its records are in', as
 });
 
 test('the views give each entity with its sync state', async () => {
-  const { sqlite, save, answer } = await open();
+  const { sqlite, save, answer } = await openStore();
   const submitted = (studentId) => periodResultRecord({ studentId, computed: 7.5, state: 'submitted' });
   const lesson = lessonRecord({ date: '2026-05-20', marks: marksFor(2, { s2: 'absent' }) });
   await save(
@@ -159,7 +111,7 @@ test('the views give each entity with its sync state', async () => {
 });
 
 test("a lesson, an assessment's results and a period's results count as one record each", async () => {
-  const { store, save, answer } = await open();
+  const { store, save, answer } = await openStore();
   const forAll = (build, fields) => ['s1', 's2', 's3'].map((studentId) => build({ studentId, ...fields }));
   await save(...forAll(resultRecord, { assessmentId: assessmentId(2) }), lessonRecord({ slot: 2 }));
   await answer(({ kind }) => (kind === 'result' ? 'conflict' : 'rejected'));
@@ -185,7 +137,7 @@ test("a lesson, an assessment's results and a period's results count as one reco
 });
 
 test('a record edited again has been waiting since its first save', async () => {
-  const { store, save } = await open();
+  const { store, save } = await openStore();
   await save(lessonRecord());
   const [{ since }] = await readUnsentGroups(store);
   await save(lessonRecord({ content: 'Depois' }));
@@ -195,7 +147,7 @@ test('a record edited again has been waiting since its first save', async () => 
 });
 
 test('one rejection among a hundred accepted lessons heads the log', async () => {
-  const { store, save, answer } = await open();
+  const { store, save, answer } = await openStore();
   await save(...Array.from({ length: 101 }, (_, n) => lessonRecord({ slot: n + 1 })));
   await answer(({ data }) => (data.slot === 1 ? 'rejected' : 'ok'));
   const log = await readLog(store);
@@ -203,7 +155,7 @@ test('one rejection among a hundred accepted lessons heads the log', async () =>
 });
 
 test("students' names stay only for a former class with work left in it", async () => {
-  const { store, save, answer } = await open();
+  const { store, save, answer } = await openStore();
   const [assessment, grade] = [assessmentRecord({ classId: 'c2' }), resultRecord({ classId: 'c2' })];
   await save(assessment);
   await answer(() => 'ok');
@@ -220,8 +172,19 @@ test("students' names stay only for a former class with work left in it", async 
   assert.deepEqual((await readFormerClassroom(store, 'c2')).students, []);
 });
 
+test('a page is dropped if its class lost its records while the request was out', async () => {
+  const { store } = await openStore();
+  await store.write((tx) => putCursors(tx, [{ classId: 'c2', cursor: 'first page', more: true }]));
+  const asked = await readCursors(store);
+  await replaceReference(store, referenceFor('t2'), 'without c2');
+
+  const pages = [{ classId: 'c2', records: [], cursor: 'last page', more: false }];
+  await store.write(async (tx) => applyPages(tx, await openPages(tx, pages, asked), asked));
+  assert.deepEqual(await readCursors(store), new Map());
+});
+
 test('reading and saving in one class touch no row of another', async () => {
-  const { sqlite, store, save } = await open();
+  const { sqlite, store, save } = await openStore();
   const steps = [];
   for (const name of ['getFirstAsync', 'runAsync']) {
     const real = sqlite[name];
@@ -236,7 +199,8 @@ test('reading and saving in one class touch no row of another', async () => {
   await save(lessonRecord());
   await discardEdits(store, [lessonRecord()]);
 
-  const narrow = /\(teacher_id=\? AND (class_id|id|change_id)=\?|SCAN (\(subquery|json_each|entries|chain)/;
+  const narrow =
+    /\(teacher_id=\? AND (class_id|id|change_id)=\?|SCAN (\(subquery|json_each|entries|chain|save)/;
   assert.ok(steps.some((step) => step.includes('key>? AND key<?')));
   assert.deepEqual(
     steps.filter((step) => /^(SCAN|SEARCH)/.test(step) && !narrow.test(step)),

@@ -1,8 +1,9 @@
 // The teacher's saves. Each is one transaction and gets a fresh changeId; a record has at most one edit.
-import { describeProblem, LIMITS, problem } from '@caderneta/core';
+import { describeProblem, LIMITS, problem, sameJson } from '@caderneta/core';
 import { deleteDrafts } from './drafts.js';
 import { groupKeyOf, lessonIdOf } from './identity.js';
 import { deleteConflictCopies } from './log.js';
+import { readUnseen, setAside, withResends } from './seen.js';
 
 const CHANGE = `json_object('changeId', change_id, 'classId', class_id, 'kind', kind, 'key', key,
   'basedOn', json(based_on), 'data', json(data))`;
@@ -90,32 +91,26 @@ export async function resaveRejected(tx, condition, params) {
   });
 }
 
-/**
- * Who saw a change has seen what it was sent again as. Without this, a form or draft that was opened before
- * "send again" would make her conflict with herself.
- */
-async function withResends(tx, edits) {
-  const resends = await tx.list(
-    `WITH RECURSIVE chain (seen, id) AS (
-       SELECT value, value FROM json_each($seen)
-       UNION SELECT seen, resent_as FROM chain CROSS JOIN resends ON teacher_id = $teacher AND change_id = chain.id)
-     SELECT json_array(seen, id) AS item FROM chain WHERE id <> seen`,
-    { seen: edits.flatMap(({ basedOn }) => basedOn) },
-  );
-  return edits.map((edit) => {
-    const ids = resends.filter(([seen]) => edit.basedOn.includes(seen)).map(([, id]) => id);
-    return { ...edit, basedOn: [...new Set([...edit.basedOn, ...ids])] };
-  });
-}
-
 /** Saves `[{ classId, kind, key, data, basedOn }]`, and resolves to each one's `basedOn` for its next save. */
-export const saveEdits = (store, edits, { dropDrafts = [], discard = [], settleConflicts = [] } = {}) =>
+export const saveEdits = (store, given, { dropDrafts = [], discard = [], settleConflicts = [] } = {}) =>
   store.write(async (tx) => {
     await deleteEdits(tx, discard);
     await deleteDrafts(tx, dropDrafts);
     await deleteConflictCopies(tx, settleConflicts);
-    if (edits.length > 0) tx.touch('saved');
-    return putEdits(tx, await withResends(tx, edits));
+
+    const edits = await withResends(tx, given);
+    const unseen = await readUnseen(tx, edits);
+    await setAside(tx, edits, unseen);
+    const saved = await putEdits(
+      tx,
+      edits.filter((_, index) => !unseen[index]),
+    );
+    if (saved.length > 0) tx.touch('saved');
+
+    return edits.map(({ data, basedOn }, index) => {
+      if (!unseen[index]) return saved.shift();
+      return sameJson(unseen[index].data, data) ? unseen[index].basedOn : basedOn;
+    });
   });
 
 /** Drops the edits of `[{ classId, kind, key }]`; what the school system holds shows again. */

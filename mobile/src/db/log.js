@@ -65,13 +65,15 @@ export async function logRecovery(store) {
 }
 
 /**
- * Newest first: `{ id, at, classId, className, kind, key, groupKey, mine, theirs }`, where `mine` is the data
- * that she saved and `theirs` the data that won. Either is null for a deletion.
+ * Newest first: `{ id, at, classId, className, kind, key, groupKey, mine, theirs, local }`, where `mine` is the
+ * data that she saved and `theirs` the data that won; either is null for a deletion. `local` says that the
+ * winner was another save of hers on this phone.
  */
 export const readConflicts = (store, { classId, id } = {}) =>
   store.list(
     `SELECT json_object('id', id, 'at', at, 'classId', class_id, 'className', ${CLASS_NAME}, 'kind', kind,
-       'key', key, 'groupKey', group_key, 'mine', json(mine), 'theirs', json(theirs)) AS item
+       'key', key, 'groupKey', group_key, 'mine', json(mine), 'theirs', json(theirs),
+       'local', json(iif(local, 'true', 'false'))) AS item
      FROM conflict_copies
      WHERE teacher_id = $teacher AND class_id = coalesce($classId, class_id) AND id = coalesce($id, id)
      ORDER BY position DESC`,
@@ -83,9 +85,9 @@ export const readConflict = async (store, id) => (await readConflicts(store, { i
 export async function putConflictCopies(tx, copies) {
   if (copies.length === 0) return;
   await tx.run(
-    `INSERT INTO conflict_copies (teacher_id, id, at, class_id, kind, key, group_key, mine, theirs)
+    `INSERT INTO conflict_copies (teacher_id, id, at, class_id, kind, key, group_key, local, mine, theirs)
      SELECT $teacher, value ->> 'id', $at, value ->> 'classId', value ->> 'kind', value ->> 'key',
-       value ->> 'groupKey', value -> 'mine', value -> 'theirs'
+       value ->> 'groupKey', value ->> 'local' IS 1, value -> 'mine', value -> 'theirs'
      FROM json_each($rows)`,
     {
       at: tx.at,

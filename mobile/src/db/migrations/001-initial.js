@@ -76,7 +76,7 @@ export const initial = `
     position INTEGER PRIMARY KEY,
     ${OWNER}, id TEXT NOT NULL, at TEXT NOT NULL,
     class_id TEXT NOT NULL, kind TEXT NOT NULL, key TEXT NOT NULL, group_key TEXT NOT NULL,
-    mine TEXT NOT NULL, theirs TEXT NOT NULL,
+    local INTEGER NOT NULL, mine TEXT NOT NULL, theirs TEXT NOT NULL,
     UNIQUE (teacher_id, id)
   );
 

@@ -1,0 +1,59 @@
+// What a save has seen. It may replace an unsent edit only if that edit is in its basedOn: an old draft must not
+// erase what she has saved since from another screen, just as it could not once that had reached the server.
+import { sameJson } from '@caderneta/core';
+import { groupKeyOf, groupsOf } from './identity.js';
+import { appendLog, putConflictCopies } from './log.js';
+
+/**
+ * Who saw a change has seen what it was sent again as. Without this, a form or draft that was opened before
+ * "send again" would make her conflict with herself.
+ */
+export async function withResends(tx, edits) {
+  const resends = await tx.list(
+    `WITH RECURSIVE chain (seen, id) AS (
+       SELECT value, value FROM json_each($seen)
+       UNION SELECT seen, resent_as FROM chain CROSS JOIN resends ON teacher_id = $teacher AND change_id = chain.id)
+     SELECT json_array(seen, id) AS item FROM chain WHERE id <> seen`,
+    { seen: edits.flatMap(({ basedOn }) => basedOn) },
+  );
+  return edits.map((edit) => {
+    const ids = resends.filter(([seen]) => edit.basedOn.includes(seen)).map(([, id]) => id);
+    return { ...edit, basedOn: [...new Set([...edit.basedOn, ...ids])] };
+  });
+}
+
+/** For each edit, the unsent `{ data, basedOn }` of its record that it has not seen, or null. */
+export const readUnseen = (tx, edits) =>
+  tx.list(
+    `SELECT coalesce((
+       SELECT json_object('data', json(data), 'basedOn', json_insert(based_on, '$[#]', change_id)) FROM edits
+       WHERE teacher_id = $teacher AND class_id = save.value ->> 0 AND kind = save.value ->> 1
+         AND edits.key = save.value ->> 2 AND change_id NOT IN (SELECT value FROM json_each(save.value, '$[3]'))
+     ), 'null') AS item
+     FROM json_each($saves) save`,
+    { saves: edits.map(({ classId, kind, key, basedOn }) => [classId, kind, key, basedOn]) },
+  );
+
+/** Keeps as a conflict copy each edit that differs from the one it has not seen. */
+export async function setAside(tx, edits, unseen) {
+  const copies = edits.flatMap((edit, index) => {
+    if (!unseen[index] || sameJson(unseen[index].data, edit.data)) return [];
+    return { ...edit, id: tx.newId(), mine: edit.data, theirs: unseen[index].data, local: true };
+  });
+  await putConflictCopies(tx, copies);
+
+  const partsOf = (copy) => [copy.classId, copy.kind, groupKeyOf(copy)];
+  const lines = groupsOf(copies, partsOf).map((group) => {
+    const [classId, kind, key] = partsOf(group[0]);
+    return {
+      outcome: 'conflict',
+      code: 'conflict',
+      params: { local: true },
+      classId,
+      kind,
+      key,
+      count: group.length,
+    };
+  });
+  await appendLog(tx, lines);
+}
