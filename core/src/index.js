@@ -1,13 +1,16 @@
 // The rules and wire schemas that the phone and the server share. Pure: no I/O and no React.
+export * from './agenda.js';
 export * from './attendance.js';
 export * from './calendar.js';
 export { assessmentProblems } from './checks/assessment.js';
 export * from './checks/change.js';
 export { payloadProblem } from './checks/payload.js';
 export * from './classrooms.js';
+export * from './copying.js';
 export * from './dates.js';
 export * from './formulas.js';
 export * from './grades.js';
+export * from './justification.js';
 export * from './limits.js';
 export * from './periodResults.js';
 export * from './problems.js';
@@ -17,7 +20,10 @@ export * from './rollCall.js';
 export * from './standing.js';
 export * from './students.js';
 export * from './text.js';
+export * from './toDo.js';
+export * from './warnings.js';
 export * from './wire/phone.js';
 export * from './wire/recordData.js';
 export * from './wire/reference.js';
 export * from './wire/schoolSystem.js';
+export * from './year.js';

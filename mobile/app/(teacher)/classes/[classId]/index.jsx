@@ -13,7 +13,14 @@ import { Row } from '../../../../src/ui/Row.jsx';
 import { Page } from '../../../../src/ui/Screen.jsx';
 import { Tile } from '../../../../src/ui/Tile.jsx';
 
-const TILES = [{ page: 'timeline', icon: 'history', label: 'timeline.title' }];
+const TILES = {
+  timeline: 'history',
+  assessments: 'clipboard-text-outline',
+  reports: 'chart-box-outline',
+  export: 'file-table-outline',
+  month: 'calendar-month-outline',
+  students: 'account-group-outline',
+};
 
 export default function ClassHome() {
   const { t } = useTexts();
@@ -33,16 +40,27 @@ function Home({ classroom }) {
   const texts = useTexts();
   const { t } = texts;
   const { id, rule, component } = classroom;
+  const pageRow = (page, icon) => (
+    <Row icon={icon} title={t(`classes.pages.${page}`)} onPress={() => openClass(id, page)} />
+  );
   return (
     <Page>
       <AttentionNotice classId={id} />
       <TodaysSlots classroom={classroom} />
       <View style={layout.wrap}>
-        {TILES.map(({ page, icon, label }) => (
-          <Tile key={page} icon={icon} label={t(label)} onPress={() => openClass(id, page)} />
+        {Object.entries(TILES).map(([page, icon]) => (
+          <Tile
+            key={page}
+            icon={icon}
+            label={t(`classes.pages.${page}`)}
+            onPress={() => openClass(id, page)}
+          />
         ))}
       </View>
       <RowCard>
+        {pageRow('period-results', 'clipboard-check-outline')}
+        {pageRow('year', 'flag-checkered')}
+        {component.skills.length > 0 && pageRow('skills', 'bullseye-arrow')}
         <Row
           icon="book-cog-outline"
           title={t('classes.rules')}
