@@ -70,7 +70,7 @@ function notesToStore(students, { date, notes }, saved) {
 export function editsOf({ id: classId, students }, form) {
   const { date } = form;
   return form.lessons.map(({ slot, basedOn, saved, marks }, index) => {
-    const { skills: _skills, notes: _notes, ...kept } = saved ?? {};
+    const { skills: _skills, notes: _notes, ...kept } = saved ?? form.movedFrom?.data ?? {};
     const data = {
       ...kept,
       date,

@@ -29,8 +29,8 @@ async function readSource(store, classId, form, { conflict, move }) {
   if (copy?.key === lessonKey(form.date, form.lessons[0].slot)) {
     return { ...(copy.mine ? filledFrom(form, copy.mine) : form), conflictIds: [copy.id] };
   }
-  const { data, ...movedFrom } = (move && (await readEntry(store, classId, 'lesson', move))) || {};
-  return data ? { ...filledFrom(form, data), movedFrom } : null;
+  const movedFrom = move && (await readEntry(store, classId, 'lesson', move));
+  return movedFrom?.data ? { ...filledFrom(form, movedFrom.data), movedFrom } : null;
 }
 
 /**
