@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { devDatabaseUrl } from './postgres.js';
 import { startBackEnd } from './startup/backEnd.js';
-import { METRO_PORT, startForPhone, startPreview } from './startup/metro.js';
+import { isServing, METRO_PORT, startForPhone, startPreview } from './startup/metro.js';
 import { lanAddress, requireFreePort } from './startup/network.js';
 import { welcome } from './startup/welcome.js';
 
@@ -24,11 +24,15 @@ async function run() {
 
   const { school, server, close } = await startBackEnd(environment, { file: FILE, fresh });
   const serverUrl = `http://${host}:${new URL(server.url).port}`;
-  console.log(welcome({ phone, appUrl: `http://${host}:${METRO_PORT}`, serverUrl, school }));
-
   const metro = phone ? startForPhone(serverUrl, go ? ['--go'] : []) : startPreview(server.url);
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, () => metro.kill());
-  const [code] = await once(metro, 'exit');
+  const ended = once(metro, 'exit');
+
+  // The preview's address is printed once it works; a phone's comes before Expo takes over the terminal.
+  const appUrl = `http://${host}:${METRO_PORT}`;
+  if (phone || (await isServing(metro))) console.log(welcome({ phone, appUrl, serverUrl, school }));
+
+  const [code] = await ended;
   await close();
   return code ?? 0;
 }

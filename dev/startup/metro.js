@@ -1,6 +1,7 @@
 // Runs Expo's bundler: on dev/ for the browser preview, or on mobile/ for a phone.
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { setTimeout } from 'node:timers/promises';
 
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -26,4 +27,18 @@ export function startForPhone(serverUrl, options) {
     REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
   };
   return expoStart('../../mobile', settings, options);
+}
+
+/** Resolves to true once Metro answers, or to false if it ends first. */
+export async function isServing(metro) {
+  const answers = () =>
+    fetch(`http://localhost:${METRO_PORT}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  while (metro.exitCode === null && metro.signalCode === null) {
+    if (await answers()) return true;
+    await setTimeout(200);
+  }
+  return false;
 }
