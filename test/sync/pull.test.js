@@ -11,6 +11,7 @@ import {
   changesSent,
   IMPATIENT,
   lesson,
+  saveAndQueue,
   scenario,
   settle,
   syncUntil,
@@ -160,20 +161,16 @@ scenario('student missing from one pull', { world: { records: [absent] } }, asyn
 scenario('backup restored with a change queued', { timing: IMPATIENT }, async (scene) => {
   const { phone, school, stack, assertSynced, writesTo } = scene;
   const later = lesson('Primeira aula, revista');
-  const queue = async (record) => {
-    await phone.save(record);
-    await syncUntil(phone, async () => (await phone.entry(record)).queued);
-  };
   // The backup holds one change that has been delivered and replaced since, and lacks one that is queued now.
   school.down();
-  await queue(one);
+  await saveAndQueue(phone, one);
   const restore = await takeBackup(stack);
   school.up();
   await settle(phone);
   await phone.save(later);
   await settle(phone);
   school.down();
-  await queue(two);
+  await saveAndQueue(phone, two);
 
   await restore();
   school.up();

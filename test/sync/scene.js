@@ -41,6 +41,12 @@ export async function assertShown(phone, record, fields) {
   assert.deepEqual(entry, { ...entry, data: record.data, ...fields });
 }
 
+export async function saveAndQueue(phone, record) {
+  await phone.save(record);
+  await syncUntil(phone, async () => (await phone.entry(record)).queued);
+  await assertShown(phone, record, { syncState: 'pending' });
+}
+
 export async function assertRejected(phone, record, code) {
   await assertShown(phone, record, { syncState: 'rejected' });
   assert.equal((await phone.entry(record)).rejection.code, code);

@@ -11,6 +11,7 @@ import {
   changesSent,
   IMPATIENT,
   lesson,
+  saveAndQueue,
   scenario,
   settle,
   syncUntil,
@@ -22,12 +23,6 @@ const mine = lesson('Verbos');
 const office = lesson('Corrigido na secretaria');
 const impatient = { timing: IMPATIENT };
 const recorded = { timing: IMPATIENT, world: { records: [lesson('Antes')] } };
-
-async function saveAndQueue(phone, record) {
-  await phone.save(record);
-  await syncUntil(phone, async () => (await phone.entry(record)).queued);
-  await assertShown(phone, record, { syncState: 'pending' });
-}
 
 const periodIsClosed = async (phone) => (await readClassroom(phone.store, 'c1')).periods[0].closed;
 
