@@ -1,5 +1,6 @@
 // The next data of a period result, built from a standing. Fields that this version does not know are kept.
 import { basisFor } from './basis.js';
+import { standingsOf } from './standing.js';
 import { isBlank } from './text.js';
 
 export const PERIOD_STATES = Object.freeze(['draft', 'complete', 'submitted']);
@@ -7,7 +8,12 @@ export const PERIOD_STATES = Object.freeze(['draft', 'complete', 'submitted']);
 const EARLIER_GRADES = 'earlier';
 
 function nextData(standing, periodId, changes, overrideStale = standing.overrideStale) {
-  const { stateBasis: _state, overrideBasis: _override, ...kept } = standing.periodResult ?? {};
+  const {
+    stateBasis: _state,
+    overrideBasis: _override,
+    reopened: _reopened,
+    ...kept
+  } = standing.periodResult ?? {};
   const { recovery, ...data } = {
     ...kept,
     periodId,
@@ -24,6 +30,8 @@ function nextData(standing, periodId, changes, overrideStale = standing.override
     data.overrideBasis = basisFor('overrideBasis', data, grades);
   }
   if (data.state !== 'draft') data.stateBasis = basisFor('stateBasis', data, standing.fingerprint);
+  // Or it would look like any other draft, and nothing would remind her to submit it again.
+  else if (standing.reopened || standing.state !== 'draft') data.reopened = true;
   return data;
 }
 
@@ -47,6 +55,23 @@ export const asComplete = (standing, periodId) => nextData(standing, periodId, {
  */
 export const asSubmitted = (standing, periodId) =>
   nextData(standing, periodId, { state: 'submitted', recovery: standing.recovery }, false);
+
+/**
+ * The drafts that go with a change to grades, so that the school system is not left holding as submitted a number
+ * that her screen no longer shows. `before` and `after` are the class's `{ assessments, results }`.
+ */
+export function reopenedBy({ classroom, periodResults, before, after }) {
+  return classroom.periods
+    .filter(({ closed }) => !closed)
+    .flatMap((period) => {
+      const listOf = (grades) => standingsOf({ classroom, period, periodResults, ...grades });
+      const earlier = new Map(listOf(before).map(({ student, fingerprint }) => [student.id, fingerprint]));
+      return listOf(after)
+        .filter(({ periodResult }) => periodResult && periodResult.state !== 'draft')
+        .filter(({ student, fingerprint }) => fingerprint !== earlier.get(student.id))
+        .map((standing) => nextData(standing, period.id, {}, true));
+    });
+}
 
 /** A submitted result shows as accepted or rejected by the verdict on its record. */
 export function shownState(standing, syncState) {

@@ -31,7 +31,7 @@ function reviewStored(classroom, stored, { fingerprint, recomputed }) {
     return before === null ? numberMoved : before !== fingerprint;
   };
   const settled = stored.state === 'complete' || stored.state === 'submitted';
-  const reopened = settled && changedSince('stateBasis');
+  const reopened = settled ? changedSince('stateBasis') : stored.reopened === true;
   return {
     state: settled && !reopened ? stored.state : 'draft',
     reopened,

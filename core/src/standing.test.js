@@ -97,7 +97,7 @@ test('a result goes from draft to complete and submitted, then shows the verdict
   const submitted = stand([8], asSubmitted(stand([8]), 'p1'));
   const shown = ['pending', 'synced', 'rejected'].map((syncState) => shownState(submitted, syncState));
   assert.deepEqual(shown, ['submitted', 'accepted', 'rejected']);
-  assert.deepEqual(asDraft(submitted, 'p1'), aPeriodResult({ computed: 8 }));
+  assert.deepEqual(asDraft(submitted, 'p1'), aPeriodResult({ computed: 8, reopened: true }));
 });
 
 test('Submit freezes the value against a change of rule, and against one more planned assessment', () => {

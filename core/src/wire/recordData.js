@@ -47,6 +47,7 @@ export const periodResultDataSchema = z.looseObject({
   overrideNote: text,
   state: z.enum(PERIOD_STATES),
   recovery: z.number().nullish().describe('Counts when it is higher than computed.'),
+  reopened: z.boolean().nullish().describe('On a draft: it had been complete or submitted.'),
   stateBasis: basis,
   overrideBasis: basis,
 });
