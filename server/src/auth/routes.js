@@ -2,17 +2,19 @@
 import { loginRequestSchema } from '@caderneta/core';
 import { Router } from 'express';
 import { WrongPasswordError } from '../errors.js';
-import { checkBody, readJson } from '../http/body.js';
+import { checkBody, jsonBody } from '../http/body.js';
 import { addressOf } from '../http/rateLimits.js';
 import { closeSession, openSession } from './sessions.js';
 import { createSignInThrottle } from './throttle.js';
+
+const LOGIN_BYTES = 16 * 1024;
 
 export function authRoutes(parts, guards) {
   const throttled = createSignInThrottle(parts.db);
 
   return Router()
-    .post('/auth/login', guards.open, async (request, response) => {
-      const { username, password } = checkBody(loginRequestSchema, await readJson(request, response));
+    .post('/auth/login', guards.open, jsonBody(LOGIN_BYTES), async (request, response) => {
+      const { username, password } = checkBody(loginRequestSchema, request.body);
       const verify = () => parts.school.verify({ username, password });
       const teacher = await throttled({ username, address: addressOf(request) }, verify);
       if (!teacher) throw new WrongPasswordError();

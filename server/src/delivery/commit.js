@@ -1,6 +1,6 @@
 // The only write to a leased class. Verdicts, records and the class's position commit together or not at all.
 import { query } from '../database.js';
-import { LeaseLostError } from '../errors.js';
+import { DatabaseOutageError, LeaseLostError } from '../errors.js';
 
 // Every part joins `leased`, so a holder that has lost a class writes nothing to it. The position is counted
 // in the class's locked row: with a sequence, a slow commit could land behind a cursor already given out.
@@ -11,7 +11,7 @@ const COMMIT = `
       import_cursor = coalesce("importCursor", import_cursor),
       imported_at = coalesce("importedAt", imported_at),
       lease_holder = case when not :release then lease_holder end,
-      lease_until = case when :release then 'epoch' else now() + :leaseMs * interval '1 ms' end
+      lease_until = case when :release then now() else now() + :leaseMs * interval '1 ms' end
     from jsonb_to_recordset(:classes) as given (id text, added int, "importCursor" jsonb, "importedAt" timestamptz)
     where classes.id = any(:classIds) and classes.id = given.id and lease_holder = :holder
     returning classes.id as "classId", position - added as start
@@ -39,13 +39,17 @@ const COMMIT = `
   )
   select "classId" from leased`;
 
+/** After either of these, what the turn remembers may no longer be what is stored. */
+export const endsTheTurn = (error) => error instanceof LeaseLostError || error instanceof DatabaseOutageError;
+
 /**
  * Checks and renews the lease, and stores:
  * - `verdicts`: `{ change, status, rejection?, record? }`;
  * - `updates` to changes that stay queued: `{ change, expectedVersion?, failures?, retryInMs? }`;
  * - `imported` records, and `progress`, a map from class id to `{ importCursor?, importedAt? }`.
+ * It lets the lease go if that empties the queue, unless the import has `more` pages.
  */
-export async function commit(turn, { verdicts = [], updates = [], imported = [], progress }) {
+export async function commit(turn, { verdicts = [], updates = [], imported = [], progress, more }) {
   const { parts, lease } = turn;
   const records = [...imported, ...verdicts.flatMap(({ record }) => record ?? [])];
   const classes = new Map(lease.classes.map(({ id }) => [id, { id, added: 0, ...progress?.get(id) }]));
@@ -57,8 +61,7 @@ export async function commit(turn, { verdicts = [], updates = [], imported = [],
   const changes = [...verdicts, ...updates].map(({ change: { id, classId }, record, ...fields }) => {
     return { id, classId, ...fields };
   });
-  // Letting go with the last verdict saves every sync a round trip.
-  const release = verdicts.length > 0 && verdicts.length === turn.queue.length;
+  const release = !more && verdicts.length === turn.queue.length;
 
   const kept = await query(parts.db, COMMIT, {
     holder: lease.holder,

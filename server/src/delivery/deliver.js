@@ -3,7 +3,7 @@ import { importOfficeEdits } from './import.js';
 import { releaseLease, takeLease, watchReleases } from './lease.js';
 import { planStep } from './plan.js';
 import { postpone, recordPlan, sendBatch } from './send.js';
-import { loadQueue, refreshCopies, startTurn } from './turn.js';
+import { loadEvidence, refreshCopies, startTurn } from './turn.js';
 
 /**
  * Gives a turn to each of `order.classIds` that has one of `order.changeIds` to deliver, or whose copy is
@@ -14,8 +14,8 @@ export async function deliver(parts, order) {
   do {
     const watch = watchReleases(parts, classIds);
     try {
-      const { lease, busy } = await takeLease(parts, { ...order, classIds });
-      if (lease.classes.length > 0) await takeTurn(startTurn(parts, lease, order));
+      const { busy, ...taken } = await takeLease(parts, { ...order, classIds });
+      if (taken.lease.classes.length > 0) await takeTurn(startTurn(parts, taken, order));
       else if (busy.length > 0) await watch.wait(order.deadline);
       classIds = busy;
     } finally {
@@ -25,20 +25,17 @@ export async function deliver(parts, order) {
 }
 
 async function takeTurn(turn) {
-  const { classes } = turn.lease;
+  const outdated = turn.lease.classes.filter((leased) => leased.outdated);
   try {
-    await importOfficeEdits(
-      turn,
-      classes.filter(({ outdated }) => outdated),
-    );
-    if (classes.some(({ queued }) => queued)) await drainQueue(turn);
+    await importOfficeEdits(turn, outdated);
+    await drainQueue(turn);
   } finally {
     await releaseLease(turn);
   }
 }
 
 async function drainQueue(turn) {
-  await loadQueue(turn);
+  await loadEvidence(turn);
   while (turn.queue.length > 0) {
     const plan = planStep(turn);
     if (plan.doubted.length > 0) {

@@ -8,10 +8,10 @@ export const nameOf = ({ classId, kind, key }) => `${classId}\0${kind}\0${key}`;
  * Short, because revs do not compress and a new phone pulls thousands.
  */
 export const officeRev = ({ classId, kind, key, version, data }) =>
-  digestJson([classId, kind, key, version, data]).slice(0, 10);
+  digestJson([classId, kind, key, version, data]).slice(0, 8);
 
-export function createHeldRecords() {
-  const records = new Map();
+export function createHeldRecords(first) {
+  const records = new Map(first.map((record) => [nameOf(record), record]));
   const find = (name) => records.get(nameOf(name));
 
   return {

@@ -1,8 +1,8 @@
 // Brings the edits made in the school office into the server's copy, page by page.
 import { query } from '../database.js';
-import { LeaseLostError, SchoolOutageError } from '../errors.js';
+import { SchoolOutageError } from '../errors.js';
 import { logFailure } from '../logger.js';
-import { commit } from './commit.js';
+import { commit, endsTheTurn } from './commit.js';
 import { nameOf, officeRev } from './heldRecords.js';
 
 const KNOWN = `
@@ -24,7 +24,7 @@ export async function importOfficeEdits(turn, classes) {
   try {
     while (readers.length > 0) readers = await importPage(turn, readers);
   } catch (error) {
-    if (error instanceof LeaseLostError) throw error;
+    if (endsTheTurn(error)) throw error;
     logFailure(turn.log, error);
     for (const { id } of readers) turn.imports.set(id, false);
     // The call may have used up most of the lease.
@@ -47,7 +47,7 @@ async function importPage(turn, readers) {
   const progress = next.map(({ id, cursor, more, skipped, takenAt }) => {
     return [id, { importCursor: skipped ? null : cursor, importedAt: more ? null : takenAt }];
   });
-  await commit(turn, { imported, progress: new Map(progress) });
+  await commit(turn, { imported, progress: new Map(progress), more: next.some(({ more }) => more) });
 
   for (const { id, more } of next) if (!more) turn.imports.set(id, true);
   return next.filter(({ more }) => more);

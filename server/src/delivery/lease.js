@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { query } from '../database.js';
 import { waitAtMost } from '../deadline.js';
+import { queueOf } from './queue.js';
 
 const MIN_POLL_MS = 15;
 const MAX_POLL_MS = 500;
@@ -10,42 +11,43 @@ const MAX_POLL_MS = 500;
 export const REGISTER_CLASSES = `
   insert into classes (id) select unnest(cast(:classIds as text[])) order by 1 on conflict do nothing`;
 
-// Times are PostgreSQL's, so that the instances' clocks need not agree.
+// Times are PostgreSQL's, so that the instances' clocks need not agree. The queue is read as it was when the
+// statement began, so a class is taken only if its lease_until, which every commit moves, is still the same.
 const TAKE = `
   with due as (
-    select id, outdated, queued from classes,
-      lateral (select coalesce(imported_at < now() - :maxAgeMs * interval '1 ms', true) as outdated) copy,
-      lateral (
-        select count(*) > 0 as queued,
-          bool_or(changes.id = any(:changeIds) and (failures = 0 or retry_at <= now())) as awaited
-        from changes where class_id = classes.id and status = 'queued'
-      ) queue
-    where id = any(:classIds) and (outdated or awaited)
+    select id, lease_until, outdated from classes,
+      lateral (select coalesce(imported_at < now() - :maxAgeMs * interval '1 ms', true) as outdated) copy
+    where id = any(:classIds) and (outdated or id = any(array(
+      select case when status = 'queued' and (failures = 0 or retry_at <= now()) then class_id end
+      from changes where changes.id = any(:changeIds)
+    )))
   ), taken as (
     update classes set lease_holder = :holder, lease_until = now() + :leaseMs * interval '1 ms'
     where id = any(array(
-      select id from classes where id = any(array(select id from due)) and lease_until < now()
+      select id from classes
+      where id = any(array(select id from due where lease_until < now()))
+        and lease_until = (select lease_until from due where due.id = classes.id)
       for update skip locked
     ))
-    returning id, import_cursor, imported_at
+    returning id, import_cursor as "importCursor", imported_at is not null as complete, now() as "takenAt"
   )
-  select due.*, taken.id is not null as taken, import_cursor as "importCursor",
-    imported_at is not null as complete, now() as "takenAt"
-  from due left join taken using (id)`;
+  select
+    (select coalesce(json_agg(leased), '[]') from (select taken.*, outdated from taken join due using (id)) leased)
+      as classes,
+    to_json(array(select id from due except select id from taken)) as busy,
+    (${queueOf('array(select id from taken)')}) as queue`;
 
 const RELEASE = `
-  update classes set lease_holder = null, lease_until = default
+  update classes set lease_holder = null, lease_until = now()
   where id = any(:classIds) and lease_holder = :holder`;
 
 /** Leases the classes that need a turn. `busy` names those that need one and are someone else's for now. */
 export async function takeLease({ db, timing }, { classIds, changeIds, refresh, deadline }) {
   const holder = randomUUID();
   const maxAgeMs = deadline.elapsedMs() + (refresh ? 0 : timing.cacheAgeMs);
-  const due = await query(db, TAKE, { classIds, changeIds, maxAgeMs, holder, leaseMs: timing.leaseMs });
-  return {
-    lease: { holder, classes: due.filter(({ taken }) => taken), released: false },
-    busy: due.filter(({ taken }) => !taken).map(({ id }) => id),
-  };
+  const wanted = { classIds, changeIds, maxAgeMs, holder, leaseMs: timing.leaseMs };
+  const [{ classes, queue, busy }] = await query(db, TAKE, wanted);
+  return { lease: { holder, classes, released: false }, queue, busy };
 }
 
 export async function releaseLease({ parts: { db, releases }, lease }) {

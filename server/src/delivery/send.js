@@ -1,9 +1,8 @@
 // Carries out a plan: marks changes as sent, makes the call, and stores its verdicts or backs off.
 import { problem, sameJson } from '@caderneta/core';
-import { DatabaseOutageError, LeaseLostError } from '../errors.js';
 import { logFailure } from '../logger.js';
 import { rejectionOf } from '../rejection.js';
-import { commit } from './commit.js';
+import { commit, endsTheTurn } from './commit.js';
 import { officeRev } from './heldRecords.js';
 
 /** The mark goes to disk before the call: after a crash, nothing else tells that it may have been applied. */
@@ -21,7 +20,7 @@ export async function sendBatch(turn, batch) {
     await commit(turn, { verdicts: batch.map((change, index) => verdictOf(change, outcomes[index])) });
     return true;
   } catch (error) {
-    if (error instanceof LeaseLostError || error instanceof DatabaseOutageError) throw error;
+    if (endsTheTurn(error)) throw error;
     logFailure(turn.log, error);
     await commit(turn, { updates: backOff(turn.parts.timing, batch) });
     return false;

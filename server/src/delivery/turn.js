@@ -1,38 +1,17 @@
 // A turn is what the holder of a lease knows: the queue, the records that it touches, and whose classes they are.
-import { query } from '../database.js';
 import { createHeldRecords } from './heldRecords.js';
 import { importOfficeEdits } from './import.js';
-
-/** Bounds a turn's memory. What is left over gets the next turn. */
-const TURN_CHANGES = 2_000;
-const TURN_SIZE = 8_000_000;
-
-const HELD = `jsonb_build_object('classId', class_id, 'kind', kind, 'key', key, 'rev', rev, 'version', version,
-  'data', data, 'remoteId', remote_id) as record`;
-
-const QUEUE = `
-  select queue.*,
-    (select ${HELD} from records where (class_id, kind, key) = ("classId", queue.kind, queue.key))
-  from (
-    select id, teacher_id as "teacherId", class_id as "classId", kind, key, based_on as "basedOn", data, size,
-      expected_version as "expectedVersion", failures, failures > 0 and retry_at > now() as "backingOff",
-      sum(size) over (order by arrival, place) - size as before
-    from changes where class_id = any(:classIds) and status = 'queued'
-    order by arrival, place limit ${TURN_CHANGES}
-  ) queue
-  where before < ${TURN_SIZE}`;
-
-const GRADES = `select ${HELD} from records where class_id = any(:classIds) and kind in ('assessment', 'result')`;
+import { readGrades } from './queue.js';
 
 const distinct = (changes, field) => [...new Set(changes.map((change) => change[field]))];
 
-export const startTurn = (parts, lease, { references = [], log }) => ({
+export const startTurn = (parts, { lease, queue }, { references = [], log }) => ({
   parts,
   lease,
   log,
   /** The undecided changes of the leased classes, in arrival order. */
-  queue: [],
-  held: createHeldRecords(),
+  queue,
+  held: createHeldRecords(queue.flatMap(({ record }) => record ?? [])),
   /** By teacher. */
   references: new Map(references.map((reference) => [reference.teacherId, reference])),
   /** By teacher, then by class. */
@@ -43,9 +22,8 @@ export const startTurn = (parts, lease, { references = [], log }) => ({
   imports: new Map(),
 });
 
-export async function loadQueue(turn) {
-  const { db } = turn.parts;
-  turn.queue = await query(db, QUEUE, { classIds: turn.lease.classes.map(({ id }) => id) });
+/** Loads what the changes that were never sent are judged by. */
+export async function loadEvidence(turn) {
   const unsent = turn.queue.filter(({ expectedVersion }) => expectedVersion === null);
 
   // A lesson is judged by itself, so a roll call never reads the class's history.
@@ -53,8 +31,7 @@ export async function loadQueue(turn) {
     unsent.filter(({ kind }) => kind !== 'lesson'),
     'classId',
   );
-  const grades = classIds.length > 0 ? await query(db, GRADES, { classIds }) : [];
-  for (const { record } of [...turn.queue, ...grades]) if (record) turn.held.put(record);
+  (await readGrades(turn.parts.db, classIds)).forEach(turn.held.put);
 
   await Promise.all(distinct(unsent, 'teacherId').map((teacherId) => loadClassrooms(turn, teacherId)));
 }

@@ -11,7 +11,7 @@ export function afterRestore(db) {
       // Until it has caught up, the copy is not offered as complete and decides no conflict.
       imported_at: null,
       lease_holder: null,
-      lease_until: trx.raw('default'),
+      lease_until: trx.fn.now(),
     });
   });
 }

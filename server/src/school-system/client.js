@@ -1,4 +1,6 @@
 // The four calls to the school system. Whatever is not a well-formed reply is a SchoolOutageError.
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import {
   changesReplySchema,
   cleanText,
@@ -7,6 +9,7 @@ import {
   writesReplySchema,
 } from '@caderneta/core';
 import pLimit from 'p-limit';
+import { Agent, request as httpRequest } from 'undici';
 import { digestText } from '../digest.js';
 import { SchoolOutageError } from '../errors.js';
 
@@ -31,21 +34,27 @@ export function createSchoolSystem({ url, key, timeoutMs, stopSignal }) {
   const base = url.replace(/\/+$/, '');
   const whenFree = pLimit(MAX_OPEN_CALLS);
 
+  // It follows no redirect, which would hand passwords to another address.
+  const dispatcher = new Agent();
+
   async function exchange(path, { body, etag }, signal) {
-    const response = await fetch(base + path, {
+    const response = await httpRequest(base + path, {
       method: body ? 'POST' : 'GET',
       headers: {
         Authorization: `Bearer ${key}`,
+        'Accept-Encoding': 'gzip',
         ...(body && { 'Content-Type': 'application/json' }),
-        // Left to itself, fetch adds "no-cache" here, and servers such as Express then never answer 304.
-        ...(etag && { 'If-None-Match': etag, 'Cache-Control': 'max-age=0' }),
+        ...(etag && { 'If-None-Match': etag }),
       },
       body: JSON.stringify(body),
-      // Following a redirect would hand passwords to another address.
-      redirect: 'manual',
+      dispatcher,
       signal,
     });
-    return { status: response.status, etag: response.headers.get('ETag'), text: await response.text() };
+    const { statusCode: status, headers } = response;
+    const bytes = await response.body.bytes();
+    const zipped = status === 200 && headers['content-encoding'] === 'gzip';
+    const text = new TextDecoder().decode(zipped ? await promisify(gunzip)(bytes) : bytes);
+    return { status, etag: headers.etag?.toString() ?? null, text };
   }
 
   /** The time-out covers the wait for a free slot too, so that no call outlasts its lease. */

@@ -5,6 +5,8 @@ import { REGISTER_CLASSES } from '../delivery/lease.js';
 import { digestJson } from '../digest.js';
 import { rejectionOf } from '../rejection.js';
 
+const MAX_BASED_ON = 5_000;
+
 // Inserted in order of id, so that two requests with the same changes cannot deadlock. The head start
 // leaves a new change to its own request, which needs fewer calls to the school system than the worker.
 const STORE = `
@@ -19,13 +21,18 @@ const STORE = `
 
 /** The change with its fingerprint, or `{ changeId, problem }` for one that no class could ever take. */
 export function readItem(item, teacherId) {
-  const { data: change, error } = changeSchema.safeParse(item);
-  const found = error
-    ? problem('invalid', { field: error.issues[0].path[0] ?? 'change' })
-    : shapeProblem(change);
+  const found = envelopeProblem(item) ?? shapeProblem(item);
   if (found) return { changeId: typeof item?.changeId === 'string' ? item.changeId : null, problem: found };
-  const { classId, kind, key, data } = change;
-  return { ...change, fingerprint: digestJson([teacherId, classId, kind, key, data]) };
+  const { changeId, classId, kind, key, basedOn, data } = item;
+  const fingerprint = digestJson([teacherId, classId, kind, key, data]);
+  return { changeId, classId, kind, key, basedOn, data, fingerprint };
+}
+
+function envelopeProblem(item) {
+  // Counted first: the schema would build an error for each of two million bad revs.
+  if (item?.basedOn?.length > MAX_BASED_ON) return problem('invalid', { field: 'basedOn' });
+  const { error } = changeSchema.safeParse(item);
+  return error ? problem('invalid', { field: error.issues[0].path[0] ?? 'change' }) : null;
 }
 
 export async function storeChanges({ db, timing }, { teacherId, copy, fresh }, changes) {

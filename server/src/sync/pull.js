@@ -1,24 +1,11 @@
 // What is new in each of the caller's classes since her cursors, as one page.
 import { query } from '../database.js';
 import { cursorAt, readCursor } from './cursor.js';
+import { RECORD_COLUMNS, wireRecord } from './wireRecord.js';
 
 /** A teacher's whole year fits in one page: on a slow link, round trips cost more than bytes. */
 const PAGE_RECORDS = 10_000;
 const PAGE_SIZE = 4_000_000;
-
-export const RECORD_COLUMNS = 'kind, key, rev, remote_id as "remoteId", updated_at as "updatedAt", position';
-
-export const wireRecord = ({ kind, key, rev, data, remoteId, updatedAt }) => ({
-  kind,
-  key,
-  data,
-  remoteId,
-  rev,
-  updatedAt,
-});
-
-const HEADS = `
-  select id, epoch, position, imported_at is not null as complete from classes where id = any(:classIds)`;
 
 const PAGE = `
   select * from (
@@ -29,11 +16,10 @@ const PAGE = `
     ) record
     order by id, position limit ${PAGE_RECORDS}
   ) page
-  where before < ${PAGE_SIZE}`;
+  where before < ${PAGE_SIZE} order by "classId", position`;
 
 /** `stalled`: a class's copy is still incomplete, and this page brings the phone no further. */
-export async function pull(db, { copy: { classIds } }, { cursors, answered }) {
-  const heads = await query(db, HEADS, { classIds });
+export async function pull(db, { heads, cursors, answered }) {
   const starts = heads.map((head) => startOf(head, cursors[head.id], answered));
   const behind = starts.filter(({ head, since, known }) => head.position - since > known.size);
   const rows = await readPage(db, behind);

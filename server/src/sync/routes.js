@@ -3,7 +3,7 @@ import { LIMITS, syncRequestSchema } from '@caderneta/core';
 import { Router } from 'express';
 import { startDeadline } from '../deadline.js';
 import { TooLargeError } from '../errors.js';
-import { checkBody, readJson } from '../http/body.js';
+import { checkBody, jsonBody } from '../http/body.js';
 import { openReference } from './reference.js';
 import { syncRecords } from './syncRecords.js';
 
@@ -14,8 +14,8 @@ export function syncRoutes(parts, guards) {
   const callOf = ({ session, log }) => ({ session, log, deadline: startDeadline(parts.timing.deadlineMs) });
 
   return Router()
-    .post('/sync/records', guards.signedIn, async (request, response) => {
-      const body = await readJson(request, response);
+    .post('/sync/records', guards.signedIn, jsonBody(LIMITS.bodyBytes), async (request, response) => {
+      const { body } = request;
       if (body?.changes?.length > LIMITS.changesPerRequest) {
         throw new TooLargeError(`A request may carry ${LIMITS.changesPerRequest} changes at most.`);
       }

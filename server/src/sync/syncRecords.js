@@ -2,8 +2,9 @@
 import { waitAtMost } from '../deadline.js';
 import { deliver } from '../delivery/deliver.js';
 import { SchoolOutageError } from '../errors.js';
-import { readAnswers } from './answers.js';
+import { answer } from './answers.js';
 import { readItem, storeChanges } from './intake.js';
+import { readOutcome } from './outcome.js';
 import { pull } from './pull.js';
 import { openReference } from './reference.js';
 
@@ -11,12 +12,14 @@ export async function syncRecords(parts, call, { changes: sent, cursors, refresh
   const items = sent.map((item) => readItem(item, call.session.teacherId));
   const changes = items.filter((item) => !item.problem);
   const classIds = changes.map((change) => change.classId);
+  const changeIds = changes.map((change) => change.changeId);
 
   const reference = await openReference(parts, call, { refresh, classIds });
   await storeChanges(parts, reference, changes);
-  const ended = await deliverInTime(parts, call, { reference, changes, refresh });
-  const { answers, answered } = await readAnswers(parts.db, reference, items);
-  const { classes, stalled } = await pull(parts.db, reference, { cursors, answered });
+  const ended = await deliverInTime(parts, call, { reference, changeIds, refresh });
+  const { verdicts, heads } = await readOutcome(parts.db, reference, changeIds);
+  const { answers, answered } = answer(items, verdicts);
+  const { classes, stalled } = await pull(parts.db, { heads, cursors, answered });
 
   // The import has failed. "More" with nothing in it would only make the phone ask again at once, for ever.
   if (stalled && ended && answers.length === 0) throw new SchoolOutageError('no copy of these records yet');
@@ -24,15 +27,9 @@ export async function syncRecords(parts, call, { changes: sent, cursors, refresh
 }
 
 /** Whether the delivery ended before the deadline. If not, it carries on without the request. */
-function deliverInTime(parts, { deadline, log }, { reference, changes, refresh }) {
-  const order = {
-    classIds: reference.copy.classIds,
-    changeIds: changes.map(({ changeId }) => changeId),
-    references: [reference],
-    refresh,
-    deadline,
-    log,
-  };
+function deliverInTime(parts, { deadline, log }, { reference, changeIds, refresh }) {
+  const { classIds } = reference.copy;
+  const order = { classIds, changeIds, references: [reference], refresh, deadline, log };
   const ended = parts.background.run(() => deliver(parts, order), log).then(() => true);
   return waitAtMost(deadline.leftMs(), ended);
 }
