@@ -26,4 +26,5 @@ export * from './wire/phone.js';
 export * from './wire/recordData.js';
 export * from './wire/reference.js';
 export * from './wire/schoolSystem.js';
+export * from './working.js';
 export * from './year.js';

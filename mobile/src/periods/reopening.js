@@ -1,10 +1,7 @@
 // A save that changes grades also takes back the period results that stood on them, in the same transaction.
 import { periodById, periodResultKey, reopenedBy } from '@caderneta/core';
 import { readEntries } from '../db/records.js';
-
-/** The live data of some entries; a later one replaces an earlier one of its key. */
-export const dataOf = (entries) =>
-  [...new Map(entries.map(({ key, data }) => [key, data])).values()].filter(Boolean);
+import { dataOf } from './sheet.js';
 
 /** Gives `reopen(edits)`: the further edits to save with these edits of results or assessments. */
 export async function loadReopening(store, classroom) {
