@@ -61,6 +61,24 @@ export function parseGrade(rule, text) {
   return error ? { error } : { value: text };
 }
 
+/** Whether more digits could make this a valid grade, as "7,2" does at step 0.25. Until not, it is no error. */
+export function beginsGrade({ min, max, step }, text) {
+  const [, whole, fraction] = /^(\d*)(?:[.,](\d*))?$/.exec(text.trim()) ?? [];
+  if (whole === undefined) return min < 0 && text.trim().startsWith('-');
+  const typed = `${whole || 0}.${fraction ?? ''}`;
+  const places = placesOf(typed, min, max, step);
+  const [start, lowest, highest, stride] = [typed, min, max, step].map((each) => scale(each, places));
+  const lastDigit = 10n ** BigInt(places - placesOf(typed));
+  // Before the decimal mark, each further digit moves what she has typed one place up.
+  for (let shift = 1n; ; shift *= 10n) {
+    const from = start * shift;
+    const nearest = from <= lowest ? lowest : lowest + ((from - lowest + stride - 1n) / stride) * stride;
+    if (nearest > highest) return false;
+    if (nearest < from + lastDigit * shift) return true;
+    if (fraction !== undefined) return false;
+  }
+}
+
 function typedWeightProblem(decimal) {
   const { weight: max, weightDecimals: decimals } = LIMITS;
   if (Number(decimal) <= 0) return problem('weightNotPositive');

@@ -1,0 +1,88 @@
+// Moves the cursor down a list of grade fields without closing the keypad, and keeps its row in view.
+
+// About a row, so that she sees who comes next.
+const MARGIN = 72;
+
+/** The nearest scroll offset that shows the field at `top`, with a margin around it where there is room. */
+export function offsetShowing({ top, height }, view) {
+  const margin = Math.max(0, Math.min(MARGIN, (view.height - height) / 2));
+  return Math.max(0, Math.min(top - margin, Math.max(view.offset, top + height + margin - view.height)));
+}
+
+export function createFieldChain() {
+  const fields = new Map();
+  const view = { offset: 0, height: 0 };
+  let list = null;
+  let order = [];
+  let current = null;
+  let awaited = null;
+  let following = false;
+
+  function reveal() {
+    if (!following || !list || view.height === 0) return;
+    const content = list.getScrollResponder().getInnerViewRef();
+    fields.get(current)?.measureLayout(content, (_left, top, _width, height) => {
+      const offset = offsetShowing({ top, height }, view);
+      if (Math.abs(offset - view.offset) >= 1) list?.scrollToOffset({ offset });
+    });
+  }
+
+  // The list draws its rows in batches, so the field may not be there yet. It takes the cursor when it comes.
+  function focus(id) {
+    awaited = fields.has(id) ? null : id;
+    if (awaited !== null) return;
+    current = id;
+    fields.get(id).focus();
+  }
+
+  function release() {
+    following = false;
+  }
+
+  return {
+    focus,
+
+    /** After the last field the cursor stays: starting over would let a stray digit replace the first grade. */
+    next() {
+      const ahead = order.slice(order.findIndex(({ id }) => id === current) + 1);
+      focus(ahead.find(({ open }) => open)?.id ?? current);
+    },
+
+    /** `[{ id, open }]`, in the list's order. Next passes over those that are not open. */
+    arrange(next) {
+      order = next;
+    },
+
+    /** Gives the function that takes the field out again. */
+    add(id, field) {
+      fields.set(id, field);
+      if (awaited === id) focus(id);
+      return () => void fields.delete(id);
+    },
+
+    entered(id) {
+      [current, awaited, following] = [id, null, true];
+      reveal();
+    },
+
+    left: (id) => id === current && release(),
+
+    listProps: {
+      ref(mounted) {
+        list = mounted;
+      },
+      // A row once drawn stays: dropping the one with the cursor would close the keypad.
+      windowSize: 201,
+      // The keyboard opens after the field has the cursor, and takes half of the list's height.
+      onLayout({ nativeEvent }) {
+        view.height = nativeEvent.layout.height;
+        reveal();
+      },
+      onScroll({ nativeEvent }) {
+        view.offset = nativeEvent.contentOffset.y;
+      },
+      onContentSizeChange: reveal,
+      onScrollBeginDrag: release,
+    },
+  };
+}

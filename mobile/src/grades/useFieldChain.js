@@ -1,0 +1,20 @@
+// The cursor's way through a list of students' grade fields.
+import { useEffect, useState } from 'react';
+import { createFieldChain } from './fieldChain.js';
+
+/**
+ * Spread `chain.listProps` on the CardList, and hand `chain` to each field and to NextButton. Next stops at
+ * the students for whom `isOpen(student)` holds. `firstId` takes the cursor on opening.
+ */
+export function useFieldChain(students, isOpen, firstId = null) {
+  const [chain] = useState(() => {
+    const created = createFieldChain();
+    created.focus(firstId);
+    return created;
+  });
+  useEffect(
+    () => chain.arrange(students.map((student) => ({ id: student.id, open: isOpen(student) }))),
+    [chain, students, isOpen],
+  );
+  return chain;
+}
