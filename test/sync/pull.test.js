@@ -14,7 +14,6 @@ import {
   saveAndQueue,
   scenario,
   settle,
-  syncUntil,
   syncUntilShown,
   until,
 } from './scene.js';
