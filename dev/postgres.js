@@ -39,5 +39,13 @@ export const createDatabase = (url) =>
     `create database ${quotedName(url)} encoding 'UTF8' template template0`,
   );
 
-export const dropDatabase = (url) =>
-  query(withDatabase(url, 'postgres'), `drop database if exists ${quotedName(url)} with (force)`);
+export async function dropDatabase(url) {
+  const server = withDatabase(url, 'postgres');
+  // Not "with (force)": for an ordinary user, that fails whenever autovacuum is at work in the database.
+  await query(
+    server,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+    [databaseName(url)],
+  );
+  await query(server, `drop database if exists ${quotedName(url)}`);
+}
