@@ -113,6 +113,16 @@ describe('the sample world', () => {
     assert.equal(ana.flatMap(({ students }) => students).filter(({ socialName }) => socialName).length, 1);
   });
 
+  test('has one student who stopped coming, and one whose absences crowd into a month', () => {
+    const missed = (classId, studentId, lastDays) => {
+      const lessons = ana.find(({ id }) => id === classId).held.all('lesson');
+      const days = [...new Map(lessons.map(({ date, marks }) => [date, marks[studentId]]))].slice(-lastDays);
+      return days.filter(([date, mark]) => mark === 'absent' && date >= '2027-04-01').length;
+    };
+    assert.equal(missed('turma-82', 's4', 5), 5);
+    assert.equal(missed('turma-71', 's8', 6), 3);
+  });
+
   test('has a few students, and only a few, with low attendance or low grades', () => {
     const standings = ana.flatMap(({ held, ...classroom }) => {
       const grades = { assessments: held.all('assessment'), results: held.all('result') };

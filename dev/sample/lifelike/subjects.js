@@ -4,14 +4,14 @@ const list = (text) => text.split(/;\s+/);
 
 const MATH = {
   name: 'Matemática',
-  verbs: list('Resolver problemas do dia a dia com; Explicar com as próprias palavras; Criar exemplos de'),
+  verbs: list('Resolver problemas do dia a dia com; Justificar conclusões sobre; Criar exemplos de'),
   activities:
     list(`introdução com exemplos no quadro; exercícios do livro; problemas em duplas; correção do tema;
     jogo em grupos; lista de exercícios; retomada das dúvidas; desafios de olimpíada; revisão no caderno`),
 };
 
 const SCIENCE = {
-  verbs: list('Investigar, com um experimento simples,; Reconhecer no cotidiano; Representar em esquemas'),
+  verbs: list('Planejar um experimento sobre; Explicar situações que envolvem; Montar esquemas sobre'),
   activities: list(`aula expositiva e dialogada; experimento em grupos; leitura e mapa mental; vídeo e debate;
     exercícios em duplas; relatório do experimento; correção das questões; situações do cotidiano`),
 };
