@@ -1,10 +1,13 @@
 // A form's state, kept in the database at every change until Save turns it into records.
 import { sameJson } from '@caderneta/core';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useSession } from '../auth.jsx';
 import { dropDraft, writeDraft } from '../db/drafts.js';
-import { saveEdits } from '../db/edits.js';
+import { anySetAside, saveEdits } from '../db/edits.js';
 import { useDevice } from '../deviceParts.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { useToast } from '../ui/Toast.jsx';
 
 /**
  * `name` is the draft's `{ classId, form, key }`, `saved` the form as the records have it, and `restored`
@@ -14,6 +17,8 @@ import { useDevice } from '../deviceParts.js';
 export function useDraft(name, saved, restored = null) {
   const { store } = useSession();
   const { crashes } = useDevice();
+  const { t } = useTexts();
+  const toast = useToast();
   const [form, setForm] = useState(restored ?? saved);
   const [status, setStatus] = useState(restored ? 'kept' : 'clean');
   const now = useRef({ form: restored ?? saved, saved, saving: false });
@@ -51,6 +56,12 @@ export function useDraft(name, saved, restored = null) {
     setStatus('saving');
     return saveEdits(store, edits, { ...also, dropDrafts }).then(
       (basedOns) => {
+        // An old draft met a later save on this phone. That one stands, and she must not read "saved".
+        if (anySetAside(edits, basedOns)) {
+          toast(t('outbox.conflict.onSave'));
+          router.replace('/unsent');
+          return false;
+        }
         if (!rebase) return true;
         Object.assign(now.current, { saving: false, saved: rebase(savedForm, basedOns) });
         change((latest) => rebase(latest, basedOns));

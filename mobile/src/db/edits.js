@@ -107,11 +107,15 @@ export const saveEdits = (store, given, { dropDrafts = [], discard = [], settleC
     );
     if (saved.length > 0) tx.touch('saved');
 
-    return edits.map(({ data, basedOn }, index) => {
+    return given.map(({ data, basedOn }, index) => {
       if (!unseen[index]) return saved.shift();
       return sameJson(unseen[index].data, data) ? unseen[index].basedOn : basedOn;
     });
   });
+
+/** Whether saveEdits, which gave `basedOns`, made a conflict copy of any of these edits instead of saving it. */
+export const anySetAside = (edits, basedOns) =>
+  edits.some(({ basedOn }, index) => basedOns[index] === basedOn);
 
 /** Drops the edits of `[{ classId, kind, key }]`; what the school system holds shows again. */
 export const discardEdits = (store, refs) => store.write((tx) => deleteEdits(tx, refs));

@@ -41,8 +41,13 @@ export const readConflictCopies = async (store, classId, id) =>
 
 export const useUnsentCounts = () => useRead(['unsent counts'], UNSENT, readUnsentCounts);
 
-export const useUnsentGroups = () =>
-  useRead(['unsent'], UNSENT, async (store) => withClassrooms(store, await readUnsentGroups(store)));
+/** One read for both: with two, a copy on its way back to being an edit would for a moment be in neither. */
+export const useUnsent = () =>
+  useRead(['unsent'], UNSENT, async (store) => {
+    const [groups, conflicts] = await Promise.all([readUnsentGroups(store), readConflictGroups(store)]);
+    const named = await withClassrooms(store, [...groups, ...conflicts]);
+    return { groups: named.slice(0, groups.length), conflicts: named.slice(groups.length) };
+  }) ?? {};
 
 export const useConflictGroups = () =>
   useRead(['conflicts'], UNSENT, async (store) => withClassrooms(store, await readConflictGroups(store)));

@@ -1,7 +1,7 @@
 // All that is on this phone and not in the school system, by the reason why.
 import { useTexts } from '../../../src/i18n/useTexts.js';
 import { ConflictList } from '../../../src/outbox/ConflictList.jsx';
-import { useConflictGroups, useUnsentGroups } from '../../../src/outbox/reads.js';
+import { useUnsent } from '../../../src/outbox/reads.js';
 import { SyncNotice } from '../../../src/outbox/SyncNotice.jsx';
 import { SyncNowButton, useLastSyncText } from '../../../src/outbox/SyncNowButton.jsx';
 import { sectionOf, SECTIONS, UnsentSection } from '../../../src/outbox/UnsentSection.jsx';
@@ -11,8 +11,7 @@ import { EmptyState, Spinner } from '../../../src/ui/States.jsx';
 export default function Unsent() {
   const { t } = useTexts();
   const lastSync = useLastSyncText();
-  const groups = useUnsentGroups();
-  const conflicts = useConflictGroups();
+  const { groups, conflicts } = useUnsent();
   return (
     <Screen title={t('outbox.title')} subtitle={lastSync}>
       {groups && conflicts ? (

@@ -8,7 +8,7 @@ import { DiscardDialog } from '../../../src/outbox/DiscardDialog.jsx';
 import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
 import { isLocked } from '../../../src/outbox/locked.js';
 import { editInstead } from '../../../src/outbox/openRecord.js';
-import { useUnsentGroups } from '../../../src/outbox/reads.js';
+import { useUnsent } from '../../../src/outbox/reads.js';
 import { RejectionNotice } from '../../../src/outbox/RejectionNotice.jsx';
 import { ShareRecordButton } from '../../../src/outbox/ShareRecordButton.jsx';
 import { sectionOf } from '../../../src/outbox/UnsentSection.jsx';
@@ -21,7 +21,7 @@ import { Notice } from '../../../src/ui/Notice.jsx';
 import { Footer, Page } from '../../../src/ui/Screen.jsx';
 
 export default function UnsentRecord() {
-  return <GroupScreen groups={useUnsentGroups()} Details={Details} />;
+  return <GroupScreen groups={useUnsent().groups} Details={Details} />;
 }
 
 function Details({ group }) {

@@ -95,6 +95,7 @@ export const outbox = {
     theirs: 'Current version',
     keepTheirs: 'Keep the current',
     openMine: 'Open my copy',
+    onSave: 'There was already a newer version. Your copy is under Conflicts.',
     inForm: 'This is your copy. Saving it replaces the current version.',
   },
   log: {

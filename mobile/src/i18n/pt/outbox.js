@@ -100,6 +100,7 @@ export const outbox = {
     theirs: 'Versão atual',
     keepTheirs: 'Manter a atual',
     openMine: 'Abrir minha cópia',
+    onSave: 'Já havia uma versão mais nova. A sua cópia está em Conflitos.',
     inForm: 'Esta é a sua cópia. Ao salvar, ela substitui a versão atual.',
   },
   log: {
