@@ -5,7 +5,7 @@ import helmet from 'helmet';
 import { authRoutes } from './auth/routes.js';
 import { requireSession } from './auth/sessions.js';
 import { query } from './database.js';
-import { NotFoundError, SettingsError } from './errors.js';
+import { NotFoundError } from './errors.js';
 import { answerError } from './http/answerError.js';
 import { createRateLimits } from './http/rateLimits.js';
 import { logRequests } from './http/requestLog.js';
@@ -15,13 +15,7 @@ export function createApp(parts, { trustedProxies = [], requestsPerWindow } = {}
   const rateLimits = createRateLimits(requestsPerWindow);
   const guards = { signedIn: [requireSession(parts), rateLimits.perSession], open: rateLimits.perAddress };
 
-  const app = express().disable('etag');
-  try {
-    app.set('trust proxy', trustedProxies);
-  } catch (error) {
-    throw new SettingsError(`TRUSTED_PROXIES must list addresses or subnets (${error.message}).`);
-  }
-
+  const app = express().disable('etag').set('trust proxy', trustedProxies);
   app.use(logRequests(parts.logger), helmet(), compression(), (_request, response, next) => {
     // A phone's HTTP cache would keep students' names after she signs out.
     response.set('Cache-Control', 'no-store');

@@ -21,11 +21,18 @@ const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://'),
 });
 
+// Express would read a count of hops, such as 1, as the address 0.0.0.1.
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
 const serverSettings = databaseSettings.extend({
   SCHOOL_SYSTEM_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }),
   SCHOOL_SYSTEM_KEY: z.string().regex(/^[ -~]+$/, 'must be printable ASCII'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535),
-  TRUSTED_PROXIES: z.string().default(''),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine((list) => z.array(proxy).safeParse(list).success, 'must list addresses or subnets'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'is not a log level').default('info'),
 });
 
@@ -49,7 +56,7 @@ export function readSettings(environment) {
     schoolSystemUrl: settings.SCHOOL_SYSTEM_URL,
     schoolSystemKey: settings.SCHOOL_SYSTEM_KEY,
     port: settings.PORT,
-    trustedProxies: settings.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
+    trustedProxies: settings.TRUSTED_PROXIES,
     logLevel: settings.LOG_LEVEL,
   };
 }
