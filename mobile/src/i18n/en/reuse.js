@@ -1,1 +1,23 @@
-export const reuse = {};
+export const reuse = {
+  skills: {
+    title: 'Skills',
+    choose: 'Choose skills',
+    search: 'Search by code or word',
+    ticked_one: '{{count}} ticked',
+    ticked_other: '{{count}} ticked',
+    notFound: 'No skill found. Try another word.',
+    full: 'Tick at most {{max}} skills.',
+    unlisted: "No longer in the school's curriculum base.",
+    none: 'This component has no skills listed.',
+    noneHint: 'They come from the school system. If they should be here, ask the school office.',
+    progress_one: '{{covered}} of {{count}} skill covered',
+    progress_other: '{{covered}} of {{count}} skills covered',
+    howTo: 'Tick skills in the roll call or in an assessment.',
+    show: 'Show',
+    filter: { all: 'All', covered: 'Covered', left: 'To cover' },
+    noneHere: 'No skills in this list.',
+    state: { covered: 'Covered', planned: 'Planned', left: 'Not covered yet' },
+    lessons_one: '{{count}} lesson',
+    lessons_other: '{{count}} lessons',
+  },
+};

@@ -1,1 +1,23 @@
-export const reuse = {};
+export const reuse = {
+  skills: {
+    title: 'Habilidades',
+    choose: 'Escolher habilidades',
+    search: 'Buscar por código ou palavra',
+    ticked_one: '{{count}} marcada',
+    ticked_other: '{{count}} marcadas',
+    notFound: 'Nenhuma habilidade encontrada. Tente outra palavra.',
+    full: 'Marque no máximo {{max}} habilidades.',
+    unlisted: 'Não consta mais na base curricular da escola.',
+    none: 'Este componente não tem habilidades cadastradas.',
+    noneHint: 'Elas vêm do sistema escolar. Se deveriam estar aqui, fale com a secretaria.',
+    progress_one: '{{covered}} de {{count}} habilidade trabalhada',
+    progress_other: '{{covered}} de {{count}} habilidades trabalhadas',
+    howTo: 'Marque as habilidades na chamada ou na avaliação.',
+    show: 'Mostrar',
+    filter: { all: 'Todas', covered: 'Trabalhadas', left: 'A trabalhar' },
+    noneHere: 'Nenhuma habilidade nesta lista.',
+    state: { covered: 'Trabalhada', planned: 'Planejada', left: 'Ainda não trabalhada' },
+    lessons_one: '{{count}} aula',
+    lessons_other: '{{count}} aulas',
+  },
+};
