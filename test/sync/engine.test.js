@@ -185,3 +185,11 @@ scenario(
     assert.deepEqual(await keys(), [entries[0].key, entries[2].key]);
   },
 );
+
+scenario('a sync that gets through outweighs the phone saying that it is offline', async ({ phone }) => {
+  phone.goOffline();
+  assert.equal((await phone.sync()).online, false);
+  await phone.goOnline();
+  phone.engine.setOnline(false);
+  assert.equal((await phone.sync()).online, true);
+});

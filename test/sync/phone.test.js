@@ -186,7 +186,14 @@ scenario('restart with the server unreachable', async ({ phone, stack, assertSyn
   await phone.restart();
 
   assert.equal(phone.session.getState().teacher.name, 'Ana Fagundes');
-  const offline = { running: false, ready: true, progress: null, problem: 'unreachable', lastSyncAt };
+  const offline = {
+    running: false,
+    online: true,
+    ready: true,
+    progress: null,
+    problem: 'unreachable',
+    lastSyncAt,
+  };
   assert.deepEqual(phone.engine.getState(), offline);
   assert.equal((await readClasses(phone.store)).length, 1);
   await assertShown(phone, mine, { syncState: 'pending' });

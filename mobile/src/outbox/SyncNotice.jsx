@@ -1,12 +1,12 @@
 // Why records are not leaving the phone just now, and what she can do about it.
 import { router } from 'expo-router';
-import { useOnline, useSyncState } from '../data/useSync.js';
+import { useSyncState } from '../data/useSync.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Notice } from '../ui/Notice.jsx';
 
 export function SyncNotice() {
   const { t } = useTexts();
-  const online = useOnline();
+  const online = useSyncState('online');
   const problem = useSyncState('problem');
   if (problem === 'expired') {
     const signIn = { label: t('account.signInAgain'), onPress: () => router.navigate('/sign-in-again') };

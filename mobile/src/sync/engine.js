@@ -9,7 +9,10 @@ export const BACK_OFF = { firstMs: 2_000, longestMs: 120_000 };
 
 /** `marks` is the stored `{ ready, lastSyncAt }`; `onSynced(at)` is told of each sync that ends well. */
 export function createSync({ store, api, token, clock, report, marks, onSynced }) {
-  const state = createObservable({ running: false, progress: null, problem: null, ...marks }, report);
+  const state = createObservable(
+    { running: false, online: true, progress: null, problem: null, ...marks },
+    report,
+  );
   let wanted = null;
   let attempt = null;
   let running = null;
@@ -64,8 +67,11 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
       cancelTimer?.();
       attempt = new AbortController();
       const call = { token, signal: attempt.signal };
+      const { online } = state.get();
       try {
         await succeed(await synchronize({ store, api, call, onProgress }, options));
+        // A phone may call a filtered school Wi-Fi offline although our server answers over it.
+        if (!online) state.set({ online: true });
       } catch (error) {
         if (!call.signal.aborted) await fail(error, call);
       }
@@ -104,6 +110,7 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
     getState: state.get,
     subscribe: state.subscribe,
     idle: async () => running,
+    setOnline: (online) => state.set({ online }),
 
     /** Carries on after a new sign-in. A request that is out has the old token, so it is given up. */
     renew(freshToken) {

@@ -21,6 +21,7 @@ export async function openWorkspace({ device, database, api, clock, report }, te
   const unsubscribe = device.network.subscribe((online) => {
     if (online && wasOffline) sync.run('reconnect');
     wasOffline = !online;
+    sync.setOnline(online);
   });
 
   async function close() {
