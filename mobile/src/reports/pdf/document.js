@@ -13,7 +13,8 @@ const PIXELS_PER_POINT = 96 / 72;
 const HEIGHT_USED = 0.98;
 const TITLE = { fontSize: 15, lineHeight: 22, bold: true };
 const NOTE = { fontSize: 9, lineHeight: 12 };
-const PAGE_NUMBER_WIDTH = 120;
+// For the summary and the page number.
+const CORNER_WIDTH = 340;
 const SIGNING_HEIGHT = 44;
 
 // WebKit prints a pixel larger than Chromium does, then shrinks a wide page to fit: a fixed width makes them agree.
@@ -67,8 +68,8 @@ const sectionMarkup = (grid) =>
   markup`<section>${grid.caption.length > 0 ? markup`<h2>${grid.caption.join('\n')}</h2>` : ''}${gridMarkup(grid)}</section>`;
 
 /**
- * Gives what `files.sharePdf` takes. `names` begin the file's name, `period` is a text, `legend` lists notes
- * for the foot of every page, and `unsent` adds the warning about records not yet synced.
+ * Gives what `files.sharePdf` takes. `names` begin the file's name, `period` is a text, a short `summary` goes by
+ * the page number, `legend` lists notes for the foot, and `unsent` adds the warning about records not yet synced.
  * - A section: `{ title?, columns, rows, above?, type?, newPage? }`; one without rows is left out. `above`
  *   holds rows over the columns' titles, and `type` is roomy, compact or dense.
  * - A column: `{ title?, width?, align? }`, in pixels, of which an upright sheet has 718.
@@ -78,7 +79,7 @@ export function pdfDocument(texts, content) {
   const { t, format } = texts;
   const { title, names, today, sections, legend = [], unsent = false, landscape = false } = content;
   const { width, height } = sheetSize(landscape);
-  const titleLines = linesOf(title, { ...TITLE, width: width - PAGE_NUMBER_WIDTH });
+  const titleLines = linesOf(title, { ...TITLE, width: width - CORNER_WIDTH });
   const facts = factGrids(texts, content, width);
   const notes = legend.filter(Boolean).flatMap((note) => linesOf(note, { ...NOTE, width }));
   const warning = unsent ? linesOf(t('reports.pdf.unsent'), { ...NOTE, width, bold: true }) : [];
@@ -92,7 +93,7 @@ export function pdfDocument(texts, content) {
 
   const sheet = (grids, index) => markup`<div class="sheet">
 <header><h1>${titleLines.join('\n')}</h1>
-<p class="number">${t('reports.pdf.page', { page: index + 1, pages: pages.length })}</p>${facts.map(gridMarkup)}</header>
+<p class="number">${dotted(content.summary, t('reports.pdf.page', { page: index + 1, pages: pages.length }))}</p>${facts.map(gridMarkup)}</header>
 ${grids.map(sectionMarkup)}
 <footer><p>${notes.join('\n')}</p><p class="bold">${warning.join('\n')}</p>
 <div class="signing"><p>${t('reports.pdf.issued', { date: format.date(today) })}</p>

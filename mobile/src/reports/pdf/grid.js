@@ -1,5 +1,5 @@
 // Ruled tables whose every height is known before printing. All sizes are whole CSS pixels, which no engine rounds.
-import { linesOf } from './lines.js';
+import { linesOf, widestWord } from './lines.js';
 import { markup } from './markup.js';
 
 export const RULE = 1;
@@ -18,6 +18,12 @@ export function widthsOf(columns, total) {
   const free = columns.filter(({ width }) => !width).length;
   const share = Math.floor((total - RULE - sum(columns.map(({ width }) => width ?? 0))) / free);
   return columns.map((column) => ({ ...column, width: column.width ?? share }));
+}
+
+/** The width of a column in which no word of these texts is broken, even in bold. */
+export function widthFor(typeName, texts) {
+  const { fontSize, padX } = TYPES[typeName];
+  return widestWord(texts.join(' '), { fontSize, bold: true }) + 2 * padX + RULE;
 }
 
 export const heightOf = (type, lines) => lines * type.lineHeight + 2 * type.padY + RULE;

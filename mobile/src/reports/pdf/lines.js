@@ -54,10 +54,16 @@ function breakParagraph(paragraph, room) {
   return lines;
 }
 
+const pixelsPerEm = ({ fontSize, bold }) => fontSize * SAFETY * (bold ? BOLD : 1);
+
+/** The least width in which no word of `text` is broken. */
+export const widestWord = (text, font) =>
+  Math.ceil(Math.max(...text.split(/\s+/).map(emsOf)) * pixelsPerEm(font));
+
 /** The lines of `text` in `width` pixels. Her own line breaks are kept; a run of empty lines becomes one. */
-export function linesOf(text, { width, fontSize, bold = false }) {
+export function linesOf(text, { width, ...font }) {
   if (text.length <= 1) return [text.trim()];
-  const room = width / (fontSize * SAFETY * (bold ? BOLD : 1));
+  const room = width / pixelsPerEm(font);
   return text
     .trim()
     .split(/\r\n|[\n\r\u2028\u2029]/)

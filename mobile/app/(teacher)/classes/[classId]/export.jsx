@@ -1,0 +1,68 @@
+// A period's results as an XLS file, for the share sheet.
+import { currentPeriod, periodById } from '@caderneta/core';
+import { useState } from 'react';
+import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
+import { PeriodTabs } from '../../../../src/classes/PeriodTabs.jsx';
+import { useToday } from '../../../../src/data/useClock.js';
+import { useShare } from '../../../../src/data/useShare.js';
+import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { openClass } from '../../../../src/links.js';
+import { ExportSummary } from '../../../../src/reports/ExportSummary.jsx';
+import { UnsentNotice, WithRecords } from '../../../../src/reports/parts.jsx';
+import { exportReport, spreadsheetFile } from '../../../../src/reports/spreadsheet.js';
+import { Button } from '../../../../src/ui/Button.jsx';
+import { layout } from '../../../../src/ui/layout.js';
+import { Footer, Page } from '../../../../src/ui/Screen.jsx';
+import { EmptyState } from '../../../../src/ui/States.jsx';
+
+export default function Export() {
+  const { t } = useTexts();
+  const classroom = useRouteClassroom();
+  return (
+    <ClassScreen classroom={classroom} title={t('reports.export.title')} needsHistory>
+      <WithRecords classroom={classroom} Content={PeriodExport} />
+    </ClassScreen>
+  );
+}
+
+function PeriodExport({ classroom, records }) {
+  const texts = useTexts();
+  const { t } = texts;
+  const today = useToday();
+  const { share, sharing } = useShare();
+  const [periodId, setPeriodId] = useState(null);
+  const period = periodById(classroom, periodId) ?? currentPeriod(classroom, today);
+  const report = exportReport(classroom, records, period);
+  const plan = () => openClass(classroom.id, 'assessments', { periodId: period.id });
+  return (
+    <>
+      <Page>
+        <PeriodTabs classroom={classroom} value={period.id} onChange={setPeriodId} />
+        <UnsentNotice report={report} />
+        {report.empty ? (
+          <EmptyState
+            icon="file-table-outline"
+            title={t('reports.export.empty')}
+            text={t('reports.export.emptyHint')}
+          >
+            {!period.closed && (
+              <Button look="outline" label={t('classes.pages.assessments')} onPress={plan} />
+            )}
+          </EmptyState>
+        ) : (
+          <ExportSummary report={report} today={today} />
+        )}
+      </Page>
+      <Footer>
+        <Button
+          icon="share-variant-outline"
+          label={t('reports.export.action')}
+          busy={sharing}
+          disabled={report.empty}
+          onPress={() => share(async (files) => files.share(await spreadsheetFile(texts, report, today)))}
+          style={layout.grow}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+// The lesson records on screen: each lesson's date and slot beside its whole content.
+import { countMarks, lessonKey } from '@caderneta/core';
+import { StyleSheet, View } from 'react-native';
+import { slotsText } from '../attendance/wording.js';
+import { dotted } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { space } from '../theme.js';
+import { CardList } from '../ui/Card.jsx';
+import { layout } from '../ui/layout.js';
+import { Text } from '../ui/Text.jsx';
+import { lessonCountText, skillsText } from './wording.js';
+
+export function LessonsView({ report, header }) {
+  const texts = useTexts();
+  return (
+    <CardList
+      data={report.lessons}
+      keyExtractor={({ date, slot }) => lessonKey(date, slot)}
+      renderItem={({ item }) => <Lesson students={report.classroom.students} lesson={item} />}
+      header={
+        <>
+          {header}
+          <Text kind="label">{lessonCountText(texts, report)}</Text>
+        </>
+      }
+      initialNumToRender={8}
+      windowSize={5}
+    />
+  );
+}
+
+function Lesson({ students, lesson }) {
+  const texts = useTexts();
+  const { t, format } = texts;
+  const content = lesson.content?.trim();
+  return (
+    <View accessible style={styles.lesson}>
+      <View style={styles.when}>
+        <Text kind="strong">{format.day(lesson.date)}</Text>
+        <Text kind="small">{slotsText(texts, [lesson.slot])}</Text>
+      </View>
+      <View style={layout.fill}>
+        <Text color={content ? 'text' : 'waiting'}>{content || t('attendance.noContent')}</Text>
+        <Text kind="small">
+          {dotted(t('attendance.presentOf', countMarks(students, lesson)), skillsText(texts, lesson))}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lesson: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  when: { minWidth: 48 },
+});

@@ -1,0 +1,61 @@
+// Rows and cells for the reports' tables on screen.
+import { displayName } from '@caderneta/core';
+import { enrolmentNote, gradeText, isProvisional, resultText } from './wording.js';
+
+export const MINIMUM_ATTENDANCE = 75;
+
+const spoken = (...parts) => parts.filter(Boolean).join(', ');
+
+export const studentRow = (texts, student, report, cells) => ({
+  key: student.id,
+  number: student.rollNumber,
+  name: displayName(student),
+  caption: enrolmentNote(texts, student, report),
+  cells,
+});
+
+export const isLow = (percent) => percent !== null && percent < MINIMUM_ATTENDANCE;
+
+export function percentCell({ t, format }, percent) {
+  const cell = { text: format.percent(percent), strong: true };
+  if (!isLow(percent)) return cell;
+  return {
+    ...cell,
+    tone: 'bad',
+    icon: 'alert-outline',
+    label: spoken(cell.text, t('reports.attendance.low')),
+  };
+}
+
+export function gradeCell(texts, rule, grade) {
+  const text = gradeText(texts, rule, grade);
+  if (grade.exempt) return { text, label: texts.t('common.exempt') };
+  return { text, label: grade.value === null ? texts.t('reports.results.none') : text };
+}
+
+/** `standing` is undefined in a period that the student had no part in. */
+export function standingCell(texts, rule, standing = { value: null }) {
+  const { t } = texts;
+  const { belowPass } = standing;
+  return {
+    text: resultText(texts, rule, standing),
+    strong: true,
+    ...(belowPass && { tone: 'waiting', icon: 'trending-down' }),
+    label: spoken(
+      gradeCell(texts, rule, standing).label,
+      isProvisional(standing) && t('reports.results.incomplete'),
+      belowPass && t('reports.results.belowPass'),
+    ),
+  };
+}
+
+const LETTER_WIDTH = 10;
+
+/** A concept may be a phrase, and must not be cut. */
+export const gradeWidth = (rule) => Math.max(84, ...rule.concepts.map(({ length }) => length * LETTER_WIDTH));
+
+export const attendanceColumns = ({ t }) => [
+  { title: t('reports.attendance.percent'), width: 78 },
+  { title: t('reports.attendance.absent'), width: 52 },
+  { title: t('reports.attendance.justifiedShort'), label: t('reports.attendance.justified'), width: 52 },
+];

@@ -1,0 +1,62 @@
+// Small parts that the reports' screens share.
+import { View } from 'react-native';
+import { useTexts } from '../i18n/useTexts.js';
+import { SyncNowButton } from '../outbox/SyncNowButton.jsx';
+import { BarChart } from '../ui/BarChart.jsx';
+import { Card } from '../ui/Card.jsx';
+import { layout } from '../ui/layout.js';
+import { Notice } from '../ui/Notice.jsx';
+import { Page } from '../ui/Screen.jsx';
+import { EmptyState, Spinner } from '../ui/States.jsx';
+import { Text } from '../ui/Text.jsx';
+import { useRecords } from './useRecords.js';
+
+/** Shows `Content` once the class's records are read, provided that it has periods. */
+export function WithRecords({ classroom, Content }) {
+  const { t } = useTexts();
+  const records = useRecords(classroom.id);
+  if (!records) return <Spinner />;
+  if (classroom.periods.length > 0) return <Content classroom={classroom} records={records} />;
+  return (
+    <Page>
+      <EmptyState
+        icon="calendar-remove-outline"
+        title={t('reports.empty.periods')}
+        text={t('reports.empty.periodsHint')}
+      >
+        <SyncNowButton />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function UnsentNotice({ report }) {
+  const { t } = useTexts();
+  return report.unsent && !report.empty ? (
+    <Notice icon="cloud-upload-outline" text={t('reports.unsent')} />
+  ) : null;
+}
+
+export function ChartCard({ title, detail, ...chart }) {
+  return (
+    <Card style={layout.tight}>
+      <Text kind="strong" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {detail ? <Text kind="small">{detail}</Text> : null}
+      <BarChart label={title} {...chart} />
+    </Card>
+  );
+}
+
+export function Legend({ notes }) {
+  return (
+    <View style={layout.tight}>
+      {notes.map((note) => (
+        <Text key={note} kind="small">
+          {note}
+        </Text>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+// Each report: what works out its figures, and the screen and the PDF that both show those same figures.
+import { achievementReport } from './achievement.js';
+import { AchievementView } from './AchievementView.jsx';
+import { attendanceReport, lessonsReport } from './attendance.js';
+import { AttendanceView } from './AttendanceView.jsx';
+import { LessonsView } from './LessonsView.jsx';
+import { achievementPdf } from './pdf/achievement.js';
+import { attendancePdf } from './pdf/attendance.js';
+import { lessonsPdf } from './pdf/lessons.js';
+
+export const REPORT_TYPES = {
+  attendance: { build: attendanceReport, View: AttendanceView, pdf: attendancePdf, lacks: 'lessons' },
+  lessons: { build: lessonsReport, View: LessonsView, pdf: lessonsPdf, lacks: 'lessons' },
+  achievement: { build: achievementReport, View: AchievementView, pdf: achievementPdf, lacks: 'results' },
+};
