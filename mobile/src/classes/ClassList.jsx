@@ -5,7 +5,6 @@ import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
 import { CountsBadge } from '../outbox/SyncBadge.jsx';
-import { useUnsentCounts } from '../outbox/reads.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { Row } from '../ui/Row.jsx';
@@ -16,24 +15,28 @@ const names = new Intl.Collator('pt-BR', { numeric: true });
 const bySchoolAndName = (a, b) =>
   names.compare(a.school.name, b.school.name) || names.compare(classTitle(a), classTitle(b));
 
-export function ClassList({ classes }) {
-  const { t } = useTexts();
-  const counts = useUnsentCounts();
+export function ClassList({ classes, counts }) {
   return groupsOf([...classes].sort(bySchoolAndName), (row) => row.schoolId).map((rows) => (
     <Fragment key={rows[0].schoolId}>
       <Heading>{rows[0].school.name}</Heading>
       <RowCard>
         {rows.map((row) => (
-          <Row
-            key={row.id}
-            title={classTitle(row)}
-            detail={dotted(row.grade, t(`common.shift.${row.shift}`))}
-            end={counts && <CountsBadge counts={counts[row.id]} partial={row.partial} />}
-            chevron={false}
-            onPress={() => openClass(row.id)}
-          />
+          <ClassRow key={row.id} row={row} counts={counts[row.id]} />
         ))}
       </RowCard>
     </Fragment>
   ));
+}
+
+// A component of its own, so that a save redraws one class's row.
+function ClassRow({ row, counts }) {
+  const { t } = useTexts();
+  return (
+    <Row
+      title={classTitle(row)}
+      detail={dotted(row.grade, t(`common.shift.${row.shift}`))}
+      end={<CountsBadge counts={counts} partial={row.partial} />}
+      onPress={() => openClass(row.id)}
+    />
+  );
 }

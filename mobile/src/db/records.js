@@ -8,6 +8,21 @@ export const ENTRY = `json_object(
   'syncState', sync_state, 'queued', json(iif(queued, 'true', 'false')), 'rejection', json(rejection),
   'remoteId', remote_id, 'updatedAt', updated_at)`;
 
+/**
+ * A subquery of `key, data, updated_at` for the entries that meet a condition on class, kind and key. Use it where
+ * the condition names an outer query's columns: given those, the `entries` view reads every record of hers.
+ */
+export const entriesWhere = (condition) => `(
+  SELECT key, data, updated_at FROM edits WHERE teacher_id = $teacher AND ${condition}
+  UNION ALL
+  SELECT key, data, updated_at FROM records record WHERE teacher_id = $teacher AND ${condition}
+    AND NOT EXISTS (SELECT 1 FROM edits WHERE teacher_id = $teacher
+      AND class_id = record.class_id AND kind = record.kind AND key = record.key))`;
+
+/** As a JSON array, the data of those among them that are not deleted. */
+export const dataWhere = (condition) =>
+  `json((SELECT '[' || coalesce(group_concat(data), '') || ']' FROM ${entriesWhere(condition)} WHERE data <> 'null'))`;
+
 const readRange = (store, range) =>
   store.list(
     `SELECT ${ENTRY} AS item FROM entries

@@ -19,6 +19,12 @@ export const CLASS = `json_set(class.data,
   '$.rule', json(${shared('rules', 'assessmentRuleId')}),
   '$.partial', json(iif(${HAS_ALL_RECORDS}, 'false', 'true')))`;
 
+/** Just enough of a class to name it, for reads that cross all her classes: pairs for json_object. */
+export const CLASS_OUTLINE = `'id', class.id, 'name', class.data ->> 'name', 'shift', class.data ->> 'shift',
+  'school', json(${shared('schools', 'schoolId')}),
+  'component', json_object('name', ${shared('components', 'componentId')} ->> 'name'),
+  'partial', json(iif(${HAS_ALL_RECORDS}, 'false', 'true')), 'periods', ${rowsOfClass('periods')}`;
+
 /**
  * The assigned classes, each with its `school`, `component` and `rule`. `partial` is true while only some
  * of its records have arrived, when totals over them would be wrong.

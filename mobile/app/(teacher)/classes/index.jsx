@@ -1,23 +1,19 @@
 // Classes: where the app opens.
 import { router } from 'expo-router';
-import { RefreshControl } from 'react-native';
-import { ClassList } from '../../../src/classes/ClassList.jsx';
-import { FirstSync } from '../../../src/classes/FirstSync.jsx';
-import { useClasses } from '../../../src/data/reads.js';
+import { RefreshControl, View } from 'react-native';
 import { useSyncNow, useSyncState } from '../../../src/data/useSync.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
-import { AttentionNotice } from '../../../src/outbox/AttentionNotice.jsx';
 import { OverallBadge } from '../../../src/outbox/SyncBadge.jsx';
 import { SyncNotice } from '../../../src/outbox/SyncNotice.jsx';
-import { SyncNowButton, useLastSyncText } from '../../../src/outbox/SyncNowButton.jsx';
+import { useLastSyncText } from '../../../src/outbox/SyncNowButton.jsx';
 import { colors } from '../../../src/theme.js';
+import { Overview } from '../../../src/today/Overview.jsx';
 import { IconButton } from '../../../src/ui/Button.jsx';
+import { layout } from '../../../src/ui/layout.js';
 import { Page, Screen } from '../../../src/ui/Screen.jsx';
-import { EmptyState, Spinner } from '../../../src/ui/States.jsx';
 
 export default function Classes() {
   const { t } = useTexts();
-  const classes = useClasses();
   const ready = useSyncState('ready');
   const lastSync = useLastSyncText();
   const { syncNow, syncing } = useSyncNow();
@@ -37,15 +33,12 @@ export default function Classes() {
       <Page
         refreshControl={<RefreshControl refreshing={syncing} onRefresh={syncNow} colors={[colors.navy]} />}
       >
-        <SyncNotice />
-        <AttentionNotice />
-        {!ready && <FirstSync />}
-        {classes ? <ClassList classes={classes} /> : <Spinner />}
-        {ready && classes?.length === 0 && (
-          <EmptyState icon="school-outline" title={t('classes.empty')} text={t('classes.emptyHint')} />
-        )}
-        {ready && classes && <SyncNowButton look="plain" />}
+        <Overview />
       </Page>
+      {/* A sync may fail at any moment. Above the lessons, this would push another class under her thumb. */}
+      <View style={layout.column}>
+        <SyncNotice />
+      </View>
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+// The content that the lessons of one `date` still lack.
+import { isDate, localDate } from '@caderneta/core';
+import { useLocalSearchParams } from 'expo-router';
+import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
+import { useReadOnce } from '../../../../src/data/reads.js';
+import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { ContentForm } from '../../../../src/todo/ContentForm.jsx';
+import { readContentOpening } from '../../../../src/todo/missingContent.js';
+import { Spinner } from '../../../../src/ui/States.jsx';
+
+export default function Content() {
+  const { t } = useTexts();
+  const classroom = useRouteClassroom();
+  const { classId, date } = useLocalSearchParams();
+  const opening = useReadOnce([classId, date], (store) =>
+    readContentOpening(store, classId, isDate(date) ? date : localDate()),
+  );
+  return (
+    <ClassScreen classroom={classroom} title={t('attendance.content')}>
+      {opening ? <ContentForm classroom={classroom} opening={opening} /> : <Spinner />}
+    </ClassScreen>
+  );
+}

@@ -1,0 +1,96 @@
+// Her drafts as To do items: what each is about, where it opens, and why it can no longer be saved.
+import { lessonDateProblem, periodById, slotsOn } from '@caderneta/core';
+import { CLASS_NAME } from '../db/log.js';
+import { entriesWhere } from '../db/records.js';
+
+const DRAFTS = `
+  SELECT json_object('classId', class_id, 'className', ${CLASS_NAME}, 'form', form, 'key', key,
+    'updatedAt', updated_at, 'date', body ->> 'date',
+    'slots', json((SELECT json_group_array(value ->> 'slot') FROM json_each(body, '$.lessons') WHERE type = 'object')),
+    'day', json((SELECT data FROM calendar_days
+      WHERE teacher_id = $teacher AND class_id = draft.class_id AND date = draft.body ->> 'date')),
+    'assessment', json((
+      SELECT data FROM ${entriesWhere(`class_id = draft.class_id AND kind = 'assessment' AND key = draft.key`)}))
+  ) AS item
+  FROM drafts draft WHERE teacher_id = $teacher ORDER BY updated_at DESC`;
+
+function periodsObstacle(periods) {
+  if (periods.length === 0) return 'calendarChanged';
+  return periods.every(({ closed }) => closed) ? 'periodClosed' : null;
+}
+
+const ofLessons = (page) => (draft, row, today) => {
+  const { date, slots, day } = draft;
+  const classroom = { ...row, days: { [date]: day } };
+  const problem = lessonDateProblem(classroom, date, today);
+  const fits = !problem && slots.every((slot) => slotsOn(classroom, date).includes(slot));
+  const obstacle = problem?.code === 'periodClosed' ? 'periodClosed' : 'calendarChanged';
+  return { page, params: { date, slots: slots.join(',') }, obstacle: fits ? null : obstacle };
+};
+
+const ofPeriod =
+  (page) =>
+  ({ key }, row) => ({
+    page,
+    params: { periodId: key },
+    title: periodById(row, key)?.name,
+    obstacle: periodsObstacle(row.periods.filter(({ id }) => id === key)),
+  });
+
+const ofAssessment =
+  (page) =>
+  ({ key, assessment }, row) => ({
+    page,
+    params: { assessmentId: key },
+    title: assessment?.title,
+    obstacle: assessment
+      ? periodsObstacle(row.periods.filter(({ id }) => id === assessment.periodId))
+      : 'deleted',
+  });
+
+const ofMonth = ({ key }, row) => ({
+  page: 'month',
+  params: { month: key },
+  obstacle: periodsObstacle(
+    row.periods.filter(
+      ({ startDate, endDate }) => startDate.slice(0, 7) <= key && key <= endDate.slice(0, 7),
+    ),
+  ),
+});
+
+const FORMS = {
+  rollCall: ofLessons('roll-call'),
+  content: ofLessons('content'),
+  month: ofMonth,
+  newAssessment: ofPeriod('assessments/edit'),
+  assessment: ofAssessment('assessments/edit'),
+  results: ofAssessment('assessments/[assessmentId]'),
+  periodResults: ofPeriod('period-results'),
+};
+
+/**
+ * Newest first. `page` and `params` open its form. `obstacle` is null, or one of unassigned, periodClosed,
+ * calendarChanged and deleted.
+ */
+export async function findDrafts(store, classes, today) {
+  return (await store.list(DRAFTS)).map((draft) => {
+    const { day: _day, assessment: _assessment, ...item } = draft;
+    const row = classes.find(({ id }) => id === draft.classId);
+    return {
+      kind: 'draft',
+      ...item,
+      ...(row ? FORMS[draft.form](draft, row, today) : { obstacle: 'unassigned' }),
+    };
+  });
+}
+
+const FORM_THAT_FIXES = { rollCall: ['rollCall'], content: ['content', 'rollCall'], grades: ['results'] };
+
+/** Whether she has begun to fix `item` in `draft`, which then stands for both. */
+export const isBegunIn = (draft, item) =>
+  !draft.obstacle &&
+  draft.classId === item.classId &&
+  FORM_THAT_FIXES[item.kind]?.includes(draft.form) &&
+  (item.slots
+    ? draft.date === item.date && item.slots.every((slot) => draft.slots.includes(slot))
+    : draft.key === item.key);

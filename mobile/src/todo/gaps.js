@@ -1,0 +1,69 @@
+// What is missing from the open periods of some classes, as To do items: roll calls, content, grades, submission.
+import { hasRollCall, isEnrolledDuring, isEnrolledOn, isPeriodDue, isPeriodSubmitted } from '@caderneta/core';
+import { groupsOf } from '../db/identity.js';
+import { dataWhere } from '../db/records.js';
+import { CLASS, ROLL_AND_PERIODS, rowsOfClass } from '../db/reference.js';
+import { siftAssessments, siftLessons, siftSubmissions } from './sift.js';
+
+const openPeriodsOf = (classes) => classes.flatMap(({ periods }) => periods.filter(({ closed }) => !closed));
+
+async function readOfClass(store, item, params) {
+  const sql = `SELECT ${item} AS item FROM classes class WHERE teacher_id = $teacher AND id = $classId`;
+  return (await store.list(sql, params))[0];
+}
+
+/** A day's slots that lack the same thing are one item. */
+export async function findLessonGaps(store, classes, today) {
+  const gaps = [];
+  const rolls = {};
+  for (const gap of await siftLessons(store, openPeriodsOf(classes), today)) {
+    const { classId, date, lacks } = gap;
+    if (lacks === 'marks') {
+      rolls[classId] ??= (await readOfClass(store, rowsOfClass('students'), { classId })) ?? [];
+      if (hasRollCall(rolls[classId], { date })) continue;
+    }
+    gaps.push({ ...gap, kind: lacks === 'content' ? 'content' : 'rollCall' });
+  }
+  return groupsOf(gaps, ({ kind, classId, date }) => [kind, classId, date]).map((group) => {
+    const [{ kind, classId, date }] = group;
+    return { kind, classId, key: date, date, slots: group.map(({ slot }) => slot) };
+  });
+}
+
+export async function findGradeGaps(store, classes, today) {
+  const assessments = await siftAssessments(store, openPeriodsOf(classes), today);
+  return assessments.flatMap(({ classId, id, title, date, ungraded }) => {
+    const count = ungraded.filter((student) => isEnrolledOn(student, date)).length;
+    return count > 0 ? { kind: 'grades', classId, key: id, date, title, count } : [];
+  });
+}
+
+const GRADEBOOK = `json_object('classroom', json_set(${CLASS}, ${ROLL_AND_PERIODS}),
+  ${['assessment', 'result', 'periodResult'].map((kind) => `'${kind}s', ${dataWhere(`class_id = class.id AND kind = '${kind}'`)}`)})`;
+
+async function isSubmitted(store, period, { classId, unsubmitted, regraded }) {
+  if (unsubmitted.some((student) => isEnrolledDuring(student, period.startDate, period.endDate)))
+    return false;
+  if (!regraded) return true;
+  // Only the grades themselves tell whether the change put someone back in draft.
+  const gradebook = await readOfClass(store, GRADEBOOK, { classId });
+  return !gradebook || isPeriodSubmitted({ ...gradebook, period });
+}
+
+export async function findPeriodGaps(store, classes, today) {
+  const due = openPeriodsOf(classes).filter((period) => isPeriodDue(period, today));
+  if (due.length === 0) return [];
+  const items = [];
+  for (const found of await siftSubmissions(store, due, today)) {
+    const period = due.find(({ id, classId }) => id === found.id && classId === found.classId);
+    if (await isSubmitted(store, period, found)) continue;
+    items.push({
+      kind: 'period',
+      classId: period.classId,
+      key: period.id,
+      date: period.endDate,
+      title: period.name,
+    });
+  }
+  return items;
+}
