@@ -2,7 +2,10 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, Babel compiles React Native's lazy modules while a test is waiting for a screen.
+configure({ asyncUtilTimeout: 60_000 });
+
+globalThis.expo.modules.ExpoKeepAwake = { activate: jest.fn(), deactivate: jest.fn() };
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
@@ -16,4 +19,9 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'pt', languageTag: 'pt-BR' }] }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
