@@ -42,7 +42,7 @@ export function GradeInput({
 }) {
   const field = useRef(null);
   const [focused, setFocused] = useState(false);
-  useEffect(() => chain?.add(id, field.current), [chain, id]);
+  useEffect(() => chain?.add(id, { input: field.current, settle: onBlur }), [chain, id, onBlur]);
   return (
     <TextInput
       ref={field}

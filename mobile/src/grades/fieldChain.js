@@ -21,7 +21,7 @@ export function createFieldChain() {
   function reveal() {
     if (!following || !list || view.height === 0) return;
     const content = list.getScrollResponder().getInnerViewRef();
-    fields.get(current)?.measureLayout(content, (_left, top, _width, height) => {
+    fields.get(current)?.input.measureLayout(content, (_left, top, _width, height) => {
       const offset = offsetShowing({ top, height }, view);
       if (Math.abs(offset - view.offset) >= 1) list?.scrollToOffset({ offset });
     });
@@ -29,10 +29,13 @@ export function createFieldChain() {
 
   // The list draws its rows in batches, so the field may not be there yet. It takes the cursor when it comes.
   function focus(id) {
-    awaited = fields.has(id) ? null : id;
-    if (awaited !== null) return;
+    const field = fields.get(id);
+    awaited = field ? null : id;
+    if (!field) return;
     current = id;
-    fields.get(id).focus();
+    // It may have the cursor already, and then no blur would reveal that its grade is only half typed.
+    field.settle?.();
+    field.input.focus();
   }
 
   function release() {
@@ -53,7 +56,7 @@ export function createFieldChain() {
       order = next;
     },
 
-    /** Gives the function that takes the field out again. */
+    /** `field` is `{ input, settle? }`. Gives the function that takes it out again. */
     add(id, field) {
       fields.set(id, field);
       if (awaited === id) focus(id);
