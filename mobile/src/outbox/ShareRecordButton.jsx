@@ -12,15 +12,20 @@ const UTF8_MARK = '\uFEFF';
 
 export function ShareRecordButton({ group, datas, style }) {
   const texts = useTexts();
+  const words = { title: recordTitle(texts, group), fields: recordFields(texts, group, datas) };
+  return <ShareFieldsButton classroom={group.classroom} {...words} style={style} />;
+}
+
+export function ShareFieldsButton({ classroom, title, fields, style }) {
+  const texts = useTexts();
   const { share, sharing } = useShare();
 
   function shareText(files) {
-    const title = recordTitle(texts, group);
     const lines = [
-      dotted(group.classroom.school.name, classTitle(group.classroom)),
+      dotted(classroom.school.name, classTitle(classroom)),
       title,
       '',
-      ...recordFields(texts, group, datas).map(({ label, value }) => `${label}: ${value}`),
+      ...fields.map(({ label, value }) => `${label}: ${value}`),
     ];
     const bytes = strToU8(`${UTF8_MARK}${lines.join('\n')}\n`);
     return files.share({

@@ -17,7 +17,7 @@ async function readNames(store, classId) {
   return { ...classroom, assigned: true, assessments: assessments.flatMap(({ data }) => data ?? []) };
 }
 
-export async function withClassrooms(store, items, needsNames = () => true) {
+async function withClassrooms(store, items, needsNames = () => true) {
   const classrooms = new Map();
   for (const { classId } of items.filter(needsNames)) {
     if (!classrooms.has(classId)) classrooms.set(classId, await readNames(store, classId));

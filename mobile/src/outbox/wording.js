@@ -15,7 +15,7 @@ export function recordTitle({ t, format }, { classroom, kind, key, mine }) {
   return [t(`outbox.kind.${kind}`), name].filter(Boolean).join(': ');
 }
 
-function studentField({ t }, classroom, id, value) {
+export function studentField({ t }, classroom, id, value) {
   const student = studentById(classroom, id);
   return {
     id: `student ${id}`,

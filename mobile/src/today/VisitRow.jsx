@@ -1,11 +1,11 @@
 // One class in the day. The whole row is one button, also where it wears the gold one.
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
-import { TouchableRipple } from 'react-native-paper';
 import { stateOf, visitText } from './wording.js';
 
 const SIGNS = {
@@ -23,7 +23,7 @@ export function VisitRow({ visit, date, past, when }) {
   const texts = useTexts();
   const state = stateOf(visit, past);
   // With no slots named, the roll call opens on the day's draft, or else on its first lesson.
-  const open = () => openClass(visit.classId, 'roll-call', { date, slots: visit.unrecorded.join(',') });
+  const open = () => openClass(visit.classId, 'roll-call', { date, slots: visit.opens.join(',') });
   return (
     <TouchableRipple role="button" onPress={open} style={styles.row}>
       <>

@@ -1,5 +1,5 @@
 // One day across all her classes, in one query whose cost does not grow with the year.
-import { agendaOf, isSchoolDay } from '@caderneta/core';
+import { agendaOf, isSchoolDay, parseLessonKey } from '@caderneta/core';
 import { ROLL_CALL } from '../attendance/opening.js';
 import { groupsOf } from '../db/identity.js';
 import { dataWhere } from '../db/records.js';
@@ -9,7 +9,7 @@ import { shortClassName } from './shortClassName.js';
 const OF_CLASS = 'teacher_id = $teacher AND class_id = class.id';
 const LESSON_OF_DAY = `kind = 'lesson' AND key BETWEEN $date AND $date || '/~'`;
 
-const lessonsIn = (table) => `SELECT 1 FROM ${table} WHERE ${OF_CLASS} AND ${LESSON_OF_DAY}`;
+const lessonsIn = (table) => `SELECT key FROM ${table} WHERE ${OF_CLASS} AND ${LESSON_OF_DAY}`;
 
 const DAY = `
   SELECT json_object(${CLASS_OUTLINE},
@@ -17,7 +17,7 @@ const DAY = `
     'lessons', ${dataWhere(`class_id = class.id AND ${LESSON_OF_DAY}`)},
     'students', json(iif(EXISTS (${lessonsIn('edits')}) OR EXISTS (${lessonsIn('records')}),
       ${rowsOfClass('students')}, '[]')),
-    'rejected', EXISTS (${lessonsIn('edits')} AND rejection IS NOT NULL),
+    'rejectedKey', (${lessonsIn('edits')} AND rejection IS NOT NULL),
     'drafted', EXISTS (
       SELECT 1 FROM drafts WHERE ${OF_CLASS} AND form = '${ROLL_CALL}' AND body ->> 'date' = $date),
     'nextDate', (SELECT date FROM calendar_days
@@ -38,14 +38,22 @@ function eventsOf(classes, date) {
 
 /**
  * `{ date, visits, events, schoolDay, nextDate }`. Each of the agenda's visits also has its class's `name` and
- * `partial`, and says whether a lesson of it was `rejected` or is `drafted`.
+ * `partial`, says whether a lesson of it was `rejected` or is `drafted`, and which slots a tap `opens`.
  */
 export async function readDay(store, date) {
   const classes = await store.list(DAY, { date });
   const visits = agendaOf(classes, date).map((visit) => {
     const row = classes.find(({ id }) => id === visit.classId);
-    const flags = { partial: row.partial, rejected: row.rejected === 1, drafted: row.drafted === 1 };
-    return { ...visit, ...flags, name: shortClassName(row, classes) };
+    const { partial, rejectedKey, drafted } = row;
+    return {
+      ...visit,
+      name: shortClassName(row, classes),
+      partial,
+      rejected: rejectedKey !== null,
+      drafted: drafted === 1,
+      opens:
+        rejectedKey && visit.unrecorded.length === 0 ? [parseLessonKey(rejectedKey).slot] : visit.unrecorded,
+    };
   });
   return {
     date,

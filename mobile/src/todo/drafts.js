@@ -1,12 +1,17 @@
 // Her drafts as To do items: what each is about, where it opens, and why it can no longer be saved.
-import { lessonDateProblem, periodById, slotsOn } from '@caderneta/core';
+import { lessonDateProblem, periodById, periodOn, slotsOn } from '@caderneta/core';
+import { readDraft } from '../db/drafts.js';
 import { CLASS_NAME } from '../db/log.js';
 import { entriesWhere } from '../db/records.js';
+import { readClassroom, readFormerClassroom } from '../db/reference.js';
+
+const ofEachLesson = (field) =>
+  `json((SELECT json_group_array(value ->> '${field}') FROM json_each(body, '$.lessons')))`;
 
 const DRAFTS = `
   SELECT json_object('classId', class_id, 'className', ${CLASS_NAME}, 'form', form, 'key', key,
     'updatedAt', updated_at, 'date', body ->> 'date',
-    'slots', json((SELECT json_group_array(value ->> 'slot') FROM json_each(body, '$.lessons') WHERE type = 'object')),
+    'slots', ${ofEachLesson('slot')}, 'dates', ${ofEachLesson('date')},
     'day', json((SELECT data FROM calendar_days
       WHERE teacher_id = $teacher AND class_id = draft.class_id AND date = draft.body ->> 'date')),
     'assessment', json((
@@ -48,14 +53,10 @@ const ofAssessment =
       : 'deleted',
   });
 
-const ofMonth = ({ key }, row) => ({
+const ofMonth = ({ key, dates }, row) => ({
   page: 'month',
   params: { month: key },
-  obstacle: periodsObstacle(
-    row.periods.filter(
-      ({ startDate, endDate }) => startDate.slice(0, 7) <= key && key <= endDate.slice(0, 7),
-    ),
-  ),
+  obstacle: dates.every((date) => periodOn(row, date)?.closed) ? 'periodClosed' : null,
 });
 
 const FORMS = {
@@ -74,7 +75,7 @@ const FORMS = {
  */
 export async function findDrafts(store, classes, today) {
   return (await store.list(DRAFTS)).map((draft) => {
-    const { day: _day, assessment: _assessment, ...item } = draft;
+    const { day: _day, dates: _dates, assessment: _assessment, ...item } = draft;
     const row = classes.find(({ id }) => id === draft.classId);
     return {
       kind: 'draft',
@@ -82,6 +83,21 @@ export async function findDrafts(store, classes, today) {
       ...(row ? FORMS[draft.form](draft, row, today) : { obstacle: 'unassigned' }),
     };
   });
+}
+
+/** One draft's item with its `body` and `classroom`, assigned or not; null once it is saved or discarded. */
+export async function readWholeDraft(store, { classId, form, key }, today) {
+  const assigned = await readClassroom(store, classId);
+  const classroom = assigned ?? (await readFormerClassroom(store, classId));
+  const drafts = await findDrafts(store, assigned ? [assigned] : [], today);
+  const item = drafts.find((each) => each.classId === classId && each.form === form && each.key === key);
+  const body = await readDraft(store, { classId, form, key });
+  if (!item || !body) return null;
+  const title =
+    item.title ??
+    classroom.assessments?.find(({ id }) => id === key)?.title ??
+    periodById(classroom, key)?.name;
+  return { ...item, title, body, classroom };
 }
 
 const FORM_THAT_FIXES = { rollCall: ['rollCall'], content: ['content', 'rollCall'], grades: ['results'] };

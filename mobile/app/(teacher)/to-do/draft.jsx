@@ -1,0 +1,28 @@
+// A draft that its form can no longer save. Params: `classId`, `form`, and its key as `draft`.
+import { useLocalSearchParams } from 'expo-router';
+import { classTitle } from '../../../src/classes/wording.js';
+import { useReadOnce } from '../../../src/data/reads.js';
+import { useToday } from '../../../src/data/useClock.js';
+import { useTexts } from '../../../src/i18n/useTexts.js';
+import { DraftDetails } from '../../../src/todo/DraftDetails.jsx';
+import { readWholeDraft } from '../../../src/todo/drafts.js';
+import { draftTitle } from '../../../src/todo/wording.js';
+import { Screen } from '../../../src/ui/Screen.jsx';
+import { EmptyState, Spinner } from '../../../src/ui/States.jsx';
+
+export default function Draft() {
+  const texts = useTexts();
+  const today = useToday();
+  const { classId, form, draft: key } = useLocalSearchParams();
+  const draft = useReadOnce([classId, form, key], (store) =>
+    readWholeDraft(store, { classId, form, key }, today),
+  );
+  const title = draft ? draftTitle(texts, draft) : texts.t('today.draft.title');
+  return (
+    <Screen title={title} subtitle={draft && classTitle(draft.classroom)}>
+      {draft === undefined && <Spinner />}
+      {draft === null && <EmptyState icon="file-check-outline" title={texts.t('today.draft.gone')} />}
+      {draft && <DraftDetails draft={draft} title={title} />}
+    </Screen>
+  );
+}
