@@ -48,6 +48,9 @@ function valueThatCounts({ computed, recovery, override }) {
   return { value: computed, source: computed === null ? null : 'computed' };
 }
 
+const storedValue = ({ computed, recovery, override }) =>
+  valueThatCounts({ computed: orNull(computed), recovery, override: orNull(override) }).value;
+
 /**
  * `assessments` is the data of one period's assessments, `results` an array of result data in which this
  * student's are found, and `periodResult` the student's stored data, or null.
@@ -92,6 +95,8 @@ export function standingOf({ classroom, student, assessments, results, periodRes
     needsOverride: sumsAnExemption && override === null,
     value,
     source,
+    // It differs from `value` when someone else has changed a grade since.
+    submittedValue: periodResult?.state === 'submitted' ? storedValue(periodResult) : null,
     belowPass: isBelowPass(rule, value),
     fingerprint,
     ...review,

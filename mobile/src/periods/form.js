@@ -40,6 +40,10 @@ export function withTyped(form, row, saved, fields) {
   return { ...form, typed: { ...form.typed, [row.key]: { ...Object.fromEntries(changed), basedOn } } };
 }
 
+/** Whether the record was changed elsewhere after she began typing over it. */
+export const isOutdated = ({ entry }, typed) =>
+  Boolean(entry && typed) && !typed.basedOn.includes(entry.basedOn.at(-1));
+
 /** Fills the form in from her conflict copies, as a new edit of what won. */
 export function withCopies(form, { classroom: { rule }, rows }, copies, format) {
   const fresh = copies.filter(({ id }) => !form.conflictIds?.includes(id));
@@ -81,7 +85,7 @@ export function outcomeOf(sheet, row, typed = {}) {
   if (standing === row.standing) return { standing };
   if (lacksNote) return { standing, problems };
   const { edit, problem: refusal } = checkedEdit(sheet, row, standing.periodResult, typed.basedOn);
-  return refusal ? { problems: { override: refusal } } : { standing, edit };
+  return refusal ? { problems: { record: refusal } } : { standing, edit };
 }
 
 /**
@@ -94,7 +98,7 @@ export function savePlan(sheet, form, only) {
     .map((row) => ({ key: row.key, ...outcomeOf(sheet, row, form.typed[row.key]) }));
   const written = outcomes.filter(({ edit }) => edit);
   const refused = outcomes.filter(({ problems }) => problems).map(({ key }) => key);
-  const isDone = (key) => (!only || key === only) && !refused.includes(key);
+  const isDone = (key) => outcomes.some((each) => each.key === key && !each.problems);
   const whole = Object.keys(form.typed).every(isDone);
 
   function rebase(latest, basedOns) {

@@ -9,6 +9,8 @@ import {
 } from '@caderneta/core';
 import { readEntries } from '../db/records.js';
 
+export const GRADE_KINDS = ['assessment', 'result', 'periodResult'];
+
 /** The live data of some entries; a later one replaces an earlier one of its key. */
 export const dataOf = (entries) =>
   [...new Map(entries.map(({ key, data }) => [key, data])).values()].filter(Boolean);
@@ -24,6 +26,13 @@ export async function readPeriod(store, classId, periodId) {
     assessments.map(({ key }) => readEntries(store, classId, 'result', { prefix: resultKey(key, '') })),
   );
   return { assessments, results: results.flat(), periodResults };
+}
+
+/** The data behind every period's results. */
+export async function readYear(store, classId) {
+  const read = async (kind) => dataOf(await readEntries(store, classId, kind));
+  const [assessments, results, periodResults] = await Promise.all(GRADE_KINDS.map(read));
+  return { assessments, results, periodResults };
 }
 
 /**

@@ -1,0 +1,49 @@
+// Save while there is typing, and only then the two steps: nothing can be submitted that differs from the screen.
+import { StorageNotice } from '../data/DraftNotices.jsx';
+import { NextButton } from '../grades/NextButton.jsx';
+import { useTexts } from '../i18n/useTexts.js';
+import { Button } from '../ui/Button.jsx';
+import { layout } from '../ui/layout.js';
+import { Footer } from '../ui/Screen.jsx';
+import { rowsAwaiting } from './review.js';
+
+/** `chain` is given where she types grades down the list. */
+export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
+  const { t } = useTexts();
+  if (typing) {
+    return (
+      <Footer>
+        <StorageNotice draft={draft} />
+        {chain && <NextButton chain={chain} style={layout.grow} />}
+        <Button key="save" label={t('common.save')} onPress={onSave} style={layout.grow} />
+      </Footer>
+    );
+  }
+
+  const toSubmit = rowsAwaiting(sheet, 'submit');
+  if (toSubmit.length === 0) return null;
+  const toComplete = rowsAwaiting(sheet, 'complete').length > 0;
+  const again = toSubmit.every(({ state }) => state === 'rejected');
+  const blank = sheet.rows.every(({ standing }) => standing.value === null);
+  return (
+    <Footer>
+      <StorageNotice draft={draft} />
+      {toComplete && (
+        <Button
+          look="outline"
+          label={t('periods.complete.action')}
+          disabled={blank}
+          onPress={() => onStep('complete')}
+          style={layout.half}
+        />
+      )}
+      <Button
+        look={toComplete ? 'solid' : 'gold'}
+        label={t(again ? 'periods.submit.again' : 'periods.submit.action')}
+        disabled={blank}
+        onPress={() => onStep('submit')}
+        style={layout.half}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,118 @@
+// One student's period: the grades and their arithmetic, the recovery grade, and the override with its note.
+import { allowsRecovery, displayName, isComputed, LIMITS, maxLengthFor } from '@caderneta/core';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { StorageNotice } from '../data/DraftNotices.jsx';
+import { GradeInput, useTypedGrade } from '../grades/GradeInput.jsx';
+import { DASH, dotted } from '../i18n/format.js';
+import { problemText } from '../i18n/problemText.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { Badge } from '../ui/Badge.jsx';
+import { Dialog } from '../ui/Dialog.jsx';
+import { TextField } from '../ui/Field.jsx';
+import { layout } from '../ui/layout.js';
+import { Text } from '../ui/Text.jsx';
+import { fieldsOf, outcomeOf } from './form.js';
+import { StandingGrades } from './StandingGrades.jsx';
+import { StandingNotices } from './StandingNotices.jsx';
+import { StateBadge } from './StateBadge.jsx';
+import { briefValue, flagsOf } from './wording.js';
+import { Term } from './Working.jsx';
+
+function GradeField({ name, rule, text, readOnly, onType }) {
+  const texts = useTexts();
+  const { t } = texts;
+  const { error, input } = useTypedGrade(rule, text, (next) => onType({ [name]: next }));
+  const label = t(`periods.value.${name}`);
+  return (
+    <View style={layout.line}>
+      <View style={layout.fill}>
+        <Text>{label}</Text>
+        <Text kind="small" color={error ? 'bad' : 'quiet'} aria-live="polite">
+          {error
+            ? problemText(texts, error, rule)
+            : t(`periods.hint.${isComputed(rule) ? name : 'entryCounts'}`)}
+        </Text>
+      </View>
+      <GradeInput {...input} label={label} readOnly={readOnly} placeholder={readOnly ? DASH : undefined} />
+    </View>
+  );
+}
+
+export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSave, onClose }) {
+  const texts = useTexts();
+  const { t, format } = texts;
+  const noteField = useRef(null);
+  const { rule } = sheet.classroom;
+  const readOnly = sheet.period.closed;
+  const typed = readOnly ? undefined : draft.form.typed[row.key];
+  const [tried, setTried] = useState(Boolean(typed));
+  const fields = { ...fieldsOf(format, rule, row.standing), ...typed };
+  const { standing, problems } = outcomeOf(sheet, row, typed);
+  const gradeField = (name) => (
+    <GradeField name={name} rule={rule} text={fields[name]} readOnly={readOnly} onType={onType} />
+  );
+
+  function save() {
+    setTried(true);
+    if (!problems) onSave();
+    else if (standing) noteField.current?.focus();
+  }
+
+  return (
+    <Dialog
+      title={displayName(row.standing.student)}
+      closeLabel={t('common.close')}
+      actions={[
+        typed && { look: 'plain', label: t('common.undo'), onPress: onUndo },
+        typed && { label: t('common.save'), onPress: save },
+      ]}
+      onClose={onClose}
+    >
+      <View style={layout.wrap}>
+        <StateBadge state={row.state} />
+        {flagsOf(texts, row.standing).map((flag) => (
+          <Badge key={flag.name} {...flag} />
+        ))}
+      </View>
+      <StandingNotices sheet={sheet} row={row} typed={typed} onKeep={onKeep} />
+      <StandingGrades rule={rule} standing={row.standing} />
+      {isComputed(rule) && (
+        <Term
+          name={t('periods.value.computed')}
+          value={format.grade(rule, (standing ?? row.standing).computed)}
+        />
+      )}
+      {(allowsRecovery(rule) || fields.recovery !== '') && gradeField('recovery')}
+      {isComputed(rule) && gradeField('override')}
+      {isComputed(rule) && fields.override !== '' && (
+        <TextField
+          ref={noteField}
+          label={t('periods.note')}
+          value={fields.note}
+          error={tried && problems?.note && problemText(texts, problems.note)}
+          maxLength={maxLengthFor(fields.note, LIMITS.textLength)}
+          readOnly={readOnly}
+          multiline
+          onChangeText={(note) => onType({ note })}
+        />
+      )}
+      <Term
+        total
+        name={t('periods.result')}
+        detail={dotted(
+          isComputed(rule) && standing?.source && t(`periods.source.${standing.source}`),
+          typed && t('periods.unsaved'),
+        )}
+        value={briefValue(texts, rule, standing?.value)}
+        color={standing?.belowPass ? 'bad' : 'text'}
+      />
+      {problems?.record && (
+        <Text color="bad" role="alert">
+          {problemText(texts, problems.record, rule)}
+        </Text>
+      )}
+      <StorageNotice draft={draft} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,113 @@
+// The class's year, as a forecast: each student's period results, their average, and what is still needed to pass.
+import { isNumeric } from '@caderneta/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { dotted } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { SyncNotice } from '../outbox/SyncNotice.jsx';
+import { CardList } from '../ui/Card.jsx';
+import { Heading } from '../ui/Heading.jsx';
+import { layout } from '../ui/layout.js';
+import { Notice } from '../ui/Notice.jsx';
+import { EmptyState } from '../ui/States.jsx';
+import { Text } from '../ui/Text.jsx';
+import { FigureLine } from './ResultLine.jsx';
+import { departureText, outlookText, yearValueText } from './wording.js';
+import { YearDialog } from './YearDialog.jsx';
+
+function outlookLook(rule, { status, needed }) {
+  if (status === 'needs') return { tone: needed > rule.passMark ? 'waiting' : 'navy', icon: 'target' };
+  const passes = status === 'safe' || status === 'reached';
+  return passes ? { tone: 'good', icon: 'check-circle-outline' } : { tone: 'bad', icon: 'trending-down' };
+}
+
+function YearLine({ classroom: { rule, periods }, year, onOpen }) {
+  const texts = useTexts();
+  const { t, format } = texts;
+  const { student, outlook, ifKept } = year;
+  const badges = [
+    outlook && { ...outlookLook(rule, outlook), label: outlookText(texts, rule, outlook) },
+    ifKept?.left.length > 0 &&
+      outlook.status === 'needs' && {
+        label: dotted(t('periods.year.ifKept'), outlookText(texts, rule, ifKept)),
+      },
+  ];
+  return (
+    <FigureLine
+      student={student}
+      caption={dotted(
+        departureText(texts, student, periods.at(-1).endDate),
+        ...year.periods.map((part) => yearValueText(texts, rule, part)),
+      )}
+      figure={isNumeric(rule) && format.grade(rule, year.average)}
+      figureColor={year.belowPass ? 'bad' : 'text'}
+      word={t(year.provisional ? 'periods.year.averageSoFar' : 'periods.year.average')}
+      wordColor="quiet"
+      badges={badges.filter(Boolean)}
+      hint={t('periods.open')}
+      onPress={() => onOpen(student.id)}
+    />
+  );
+}
+
+function YearHeader({ classroom: { rule, periods }, years }) {
+  const { t, format } = useTexts();
+  const numeric = isNumeric(rule);
+  const weighted = numeric && periods.some(({ weight }) => weight !== 1);
+  const named = ({ name, weight }) =>
+    weighted ? `${name} (${t('common.weight', { weight: format.number(weight) })})` : name;
+  const underWay = periods.filter((_, index) =>
+    years.some((year) => year.periods[index].phase === 'underWay'),
+  );
+  const partial = t('periods.year.underWay', { periods: format.list(underWay.map(({ name }) => name)) });
+  return (
+    <>
+      <SyncNotice />
+      <Notice
+        tone="navy"
+        title={t('periods.year.forecast')}
+        text={`${t('periods.year.lastWord')}${underWay.length > 0 ? ` ${partial}` : ''}`}
+      />
+      <View style={layout.tight}>
+        <Heading
+          end={
+            numeric &&
+            rule.passMark !== null && (
+              <Text kind="small">{t('periods.passMark', { value: format.grade(rule, rule.passMark) })}</Text>
+            )
+          }
+        >
+          {t('common.students', { count: years.length })}
+        </Heading>
+        <Text kind="small">{dotted(...periods.map(named))}</Text>
+      </View>
+    </>
+  );
+}
+
+/** `years` is core's `yearsOf`. */
+export function YearList({ classroom, years }) {
+  const { t } = useTexts();
+  const [openId, setOpenId] = useState(null);
+  const open = years.find(({ student }) => student.id === openId);
+  return (
+    <>
+      <CardList
+        data={years}
+        keyExtractor={({ student }) => student.id}
+        renderItem={({ item }) => <YearLine classroom={classroom} year={item} onOpen={setOpenId} />}
+        header={<YearHeader classroom={classroom} years={years} />}
+        empty={
+          <EmptyState
+            icon="account-group-outline"
+            title={t('grades.noStudents')}
+            text={t('periods.askOffice')}
+          />
+        }
+        initialNumToRender={6}
+        windowSize={5}
+      />
+      {open && <YearDialog classroom={classroom} year={open} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}

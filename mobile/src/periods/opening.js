@@ -1,0 +1,14 @@
+// What the period results screen opens with: her draft of that period, and any conflict copy over it.
+import { readDraft } from '../db/drafts.js';
+import { readConflictCopies } from '../outbox/reads.js';
+import { draftName, UNTOUCHED, withCopies } from './form.js';
+import { readPeriod, sheetOf } from './sheet.js';
+
+export async function readOpening(store, classroom, period, conflict, format) {
+  const name = draftName(classroom.id, period.id);
+  const draft = await readDraft(store, name);
+  const copies = await readConflictCopies(store, classroom.id, conflict);
+  if (copies.length === 0) return { name, restored: draft };
+  const sheet = sheetOf(classroom, period, await readPeriod(store, classroom.id, period.id));
+  return { name, restored: withCopies(draft ?? UNTOUCHED, sheet, copies, format) };
+}
