@@ -45,11 +45,10 @@ export function ComputedLine({ sheet, row, typed, onOpen }) {
   const { t } = texts;
   const { rule } = sheet.classroom;
   const { standing, state } = row;
-  const caption = [
-    dotted(departureText(texts, standing.student, sheet.period.endDate), gradesText(texts, rule, standing)),
-    valuesText(texts, rule, standing),
-  ];
+  const caption = [gradesText(texts, rule, standing), valuesText(texts, rule, standing)];
+  const departure = departureText(texts, standing.student, sheet.period.endDate);
   const badges = [
+    departure && { icon: 'account-arrow-right-outline', label: departure },
     typed && { tone: 'navy', icon: 'content-save-outline', label: t('periods.unsaved') },
     row.entry?.rejection &&
       state !== 'rejected' && { ...STATE_LOOKS.rejected, label: t('outbox.rejectedTitle') },

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { StudentLine } from '../classes/StudentLine.jsx';
 import { useRead } from '../data/reads.js';
+import { useToday } from '../data/useClock.js';
 import { readDrafts } from '../db/drafts.js';
 import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
@@ -34,6 +35,7 @@ function Band({ tone, ...text }) {
 export function ReviewDialog({ sheet, assessments, step, onConfirm, onOpen, onClose }) {
   const texts = useTexts();
   const { t, format } = texts;
+  const today = useToday();
   const { id: classId, rule } = sheet.classroom;
   const drafts = useRead(['grade drafts', classId], { topics: ['drafts'], classId }, (store) =>
     readDrafts(store, { classId, form: 'results' }),
@@ -50,6 +52,9 @@ export function ReviewDialog({ sheet, assessments, step, onConfirm, onOpen, onCl
       actions={[edits.length > 0 && confirm]}
       onClose={onClose}
     >
+      {today < sheet.period.endDate && (
+        <Band tone="navy">{t('periods.review.early', { date: format.day(sheet.period.endDate) })}</Band>
+      )}
       {unsaved.length > 0 && (
         <Band tone="bad">
           {t('periods.review.unsavedGrades', { titles: format.list(unsaved.map(({ data }) => data.title)) })}

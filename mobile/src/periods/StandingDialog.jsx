@@ -1,10 +1,10 @@
 // One student's period: the grades and their arithmetic, the recovery grade, and the override with its note.
 import { allowsRecovery, displayName, isComputed, LIMITS, maxLengthFor } from '@caderneta/core';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { GradeInput, useTypedGrade } from '../grades/GradeInput.jsx';
-import { DASH, dotted } from '../i18n/format.js';
+import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Badge } from '../ui/Badge.jsx';
@@ -19,7 +19,7 @@ import { StateBadge } from './StateBadge.jsx';
 import { briefValue, flagsOf } from './wording.js';
 import { Term } from './Working.jsx';
 
-function GradeField({ name, rule, text, readOnly, onType }) {
+function GradeField({ name, rule, text, onType }) {
   const texts = useTexts();
   const { t } = texts;
   const { error, input } = useTypedGrade(rule, text, (next) => onType({ [name]: next }));
@@ -34,7 +34,7 @@ function GradeField({ name, rule, text, readOnly, onType }) {
             : t(`periods.hint.${isComputed(rule) ? name : 'entryCounts'}`)}
         </Text>
       </View>
-      <GradeInput {...input} label={label} readOnly={readOnly} placeholder={readOnly ? DASH : undefined} />
+      <GradeInput {...input} label={label} />
     </View>
   );
 }
@@ -49,9 +49,12 @@ export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSa
   const [tried, setTried] = useState(Boolean(typed));
   const fields = { ...fieldsOf(format, rule, row.standing), ...typed };
   const { standing, problems } = outcomeOf(sheet, row, typed);
-  const gradeField = (name) => (
-    <GradeField name={name} rule={rule} text={fields[name]} readOnly={readOnly} onType={onType} />
-  );
+  const gradeField = (name, detail) =>
+    readOnly ? (
+      fields[name] !== '' && <Term name={t(`periods.value.${name}`)} detail={detail} value={fields[name]} />
+    ) : (
+      <GradeField name={name} rule={rule} text={fields[name]} onType={onType} />
+    );
 
   function save() {
     setTried(true);
@@ -84,15 +87,16 @@ export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSa
         />
       )}
       {(allowsRecovery(rule) || fields.recovery !== '') && gradeField('recovery')}
-      {isComputed(rule) && gradeField('override')}
-      {isComputed(rule) && fields.override !== '' && (
+      {isComputed(rule) && gradeField('override', fields.note)}
+      {isComputed(rule) && !readOnly && fields.override !== '' && (
         <TextField
           ref={noteField}
           label={t('periods.note')}
           value={fields.note}
           error={tried && problems?.note && problemText(texts, problems.note)}
           maxLength={maxLengthFor(fields.note, LIMITS.textLength)}
-          readOnly={readOnly}
+          corner={t('periods.required')}
+          inputStyle={styles.note}
           multiline
           onChangeText={(note) => onType({ note })}
         />
@@ -116,3 +120,5 @@ export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSa
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ note: { minHeight: 64 } });

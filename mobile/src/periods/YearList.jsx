@@ -25,23 +25,29 @@ function YearLine({ classroom: { rule, periods }, year, onOpen }) {
   const texts = useTexts();
   const { t, format } = texts;
   const { student, outlook, ifKept } = year;
+  const departure = departureText(texts, student, periods.at(-1).endDate);
+  const results = year.periods.map(
+    (part, index) =>
+      part.phase !== 'toCome' &&
+      t('periods.year.nth', { order: index + 1, value: yearValueText(texts, rule, part) }),
+  );
   const badges = [
+    departure && { icon: 'account-arrow-right-outline', label: departure },
     outlook && { ...outlookLook(rule, outlook), label: outlookText(texts, rule, outlook) },
-    ifKept?.left.length > 0 &&
-      outlook.status === 'needs' && {
-        label: dotted(t('periods.year.ifKept'), outlookText(texts, rule, ifKept)),
-      },
+    ifKept?.status === 'needs' && {
+      label: t('periods.year.neededIfKept', {
+        needed: format.grade(rule, ifKept.needed),
+        periods: format.list(ifKept.left.map(({ name }) => name)),
+      }),
+    },
   ];
   return (
     <FigureLine
       student={student}
-      caption={dotted(
-        departureText(texts, student, periods.at(-1).endDate),
-        ...year.periods.map((part) => yearValueText(texts, rule, part)),
-      )}
+      caption={dotted(...results) || t('periods.year.none')}
       figure={isNumeric(rule) && format.grade(rule, year.average)}
       figureColor={year.belowPass ? 'bad' : 'text'}
-      word={t(year.provisional ? 'periods.year.averageSoFar' : 'periods.year.average')}
+      word={t(year.provisional ? 'periods.year.soFar' : 'periods.year.average')}
       wordColor="quiet"
       badges={badges.filter(Boolean)}
       hint={t('periods.open')}
@@ -53,9 +59,7 @@ function YearLine({ classroom: { rule, periods }, year, onOpen }) {
 function YearHeader({ classroom: { rule, periods }, years }) {
   const { t, format } = useTexts();
   const numeric = isNumeric(rule);
-  const weighted = numeric && periods.some(({ weight }) => weight !== 1);
-  const named = ({ name, weight }) =>
-    weighted ? `${name} (${t('common.weight', { weight: format.number(weight) })})` : name;
+  const weights = format.list(periods.map(({ weight }) => format.number(weight)));
   const underWay = periods.filter((_, index) =>
     years.some((year) => year.periods[index].phase === 'underWay'),
   );
@@ -69,17 +73,17 @@ function YearHeader({ classroom: { rule, periods }, years }) {
         text={`${t('periods.year.lastWord')}${underWay.length > 0 ? ` ${partial}` : ''}`}
       />
       <View style={layout.tight}>
-        <Heading
-          end={
-            numeric &&
-            rule.passMark !== null && (
-              <Text kind="small">{t('periods.passMark', { value: format.grade(rule, rule.passMark) })}</Text>
-            )
-          }
-        >
-          {t('common.students', { count: years.length })}
-        </Heading>
-        <Text kind="small">{dotted(...periods.map(named))}</Text>
+        <Heading>{t('common.students', { count: years.length })}</Heading>
+        {numeric && (
+          <Text kind="small">
+            {dotted(
+              periods.some(({ weight }) => weight !== 1)
+                ? t('periods.year.weights', { weights })
+                : t('classes.formula.mean'),
+              rule.passMark !== null && t('periods.passMark', { value: format.grade(rule, rule.passMark) }),
+            )}
+          </Text>
+        )}
       </View>
     </>
   );

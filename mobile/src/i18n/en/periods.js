@@ -11,6 +11,7 @@ export const periods = {
   written: 'Written',
   unsaved: 'Not saved yet',
   note: 'Note on the override',
+  required: 'Required',
   keep: 'Keep it',
   value: { computed: 'Computed', recovery: 'Recovery', override: 'Override' },
   source: {
@@ -20,7 +21,7 @@ export const periods = {
   },
   hint: {
     recovery: 'Counts if higher than computed.',
-    override: 'Replaces the result. Needs a note.',
+    override: 'Replaces the result.',
     entryCounts: 'Kept on record. A result that you enter counts instead.',
   },
   grade: {
@@ -86,6 +87,7 @@ export const periods = {
     done_other: '{{count}} results queued for sending.',
   },
   review: {
+    early: 'This period only ends on {{date}}.',
     allWell: 'Nobody is incomplete.',
     missing: '{{graded}} of {{expected}}. Missing: {{titles}}',
     unsavedGrades: 'You typed results in {{titles}} and did not save them. They do not count here.',
@@ -112,7 +114,12 @@ export const periods = {
     forecast: 'Forecast',
     lastWord: 'The school system has the last word.',
     underWay: 'Under way: {{periods}}. A partial result may still change.',
-    partial: '{{value}} (partial)',
+    partial: '{{value}}\u00a0(partial)',
+    nth: 'P{{order}}:\u00a0{{value}}',
+    weights: 'Periods weighted {{weights}}',
+    soFar: 'So far',
+    none: 'No results yet',
+    neededIfKept: 'If the partial holds: {{needed}} in {{periods}}',
     average: 'Average',
     averageSoFar: 'Average so far',
     ifKept: 'If the partial holds',
