@@ -30,7 +30,6 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
   const chain = useFieldChain(
     sheet.rows.map(({ standing }) => standing.student),
     (student) => isEnrolledOn(student, period.endDate),
-    '',
   );
 
   const computed = isComputed(classroom.rule);
