@@ -24,6 +24,7 @@ const MESSAGES = {
   titleRequired: 'Enter a title.',
   titleTooLong: 'The title can have at most {max} characters.',
   dateOutsidePeriod: 'The date must fall within the period.',
+  dateInNoPeriod: "This date is in none of the class's periods.",
   unknownInstrument: "Choose one of the class's instruments.",
   weightRequired: 'Enter a weight.',
   weightNotPositive: 'The weight must be greater than zero.',

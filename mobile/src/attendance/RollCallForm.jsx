@@ -62,9 +62,13 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
       {listed && (
         <>
           <ContentCard
+            classroom={classroom}
+            date={date}
+            slot={slot}
             content={form.content}
+            skills={form.skills}
             readOnly={readOnly}
-            onChange={(content) => write({ content })}
+            onChange={write}
           />
           <Heading
             end={

@@ -1,5 +1,5 @@
 // What the roll call opens with: which slots, what they hold, and any draft of them.
-import { lessonKey, sameJson, slotsOn } from '@caderneta/core';
+import { lessonDateProblem, lessonKey, problem, sameJson, slotsOn } from '@caderneta/core';
 import { readDrafts } from '../db/drafts.js';
 import { readConflict } from '../db/log.js';
 import { readEntries, readEntry } from '../db/records.js';
@@ -13,6 +13,15 @@ export function slotsOfDay(classroom, date, entries) {
   return [...new Set([...slotsOn(classroom, date), ...recorded])]
     .sort((a, b) => a - b)
     .map((slot) => ({ slot, recorded: recorded.includes(slot) }));
+}
+
+/** Why these slots of a date can have no roll call, or null. */
+export function calendarProblem(classroom, date, slots, today) {
+  const slot = slots.find((each) => !slotsOn(classroom, date).includes(each));
+  return (
+    lessonDateProblem(classroom, date, today) ??
+    (slot === undefined ? null : problem('slotOutOfRange', { slot }))
+  );
 }
 
 export const slotsOfForm = (form) => form.lessons.map(({ slot }) => slot);

@@ -1,5 +1,5 @@
 // The open roll call: its form, what stops it from being saved, and what she can do to it.
-import { checkChange, lessonDateProblem, problem as problemOf, slotsOn } from '@caderneta/core';
+import { checkChange } from '@caderneta/core';
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
 import { problemText } from '../i18n/problemText.js';
@@ -7,14 +7,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
 import { editsOf, savePlan, withAllPresent, withMark, withNote } from './form.js';
-
-function calendarProblem(classroom, { date, lessons }, today) {
-  const lost = lessons.find(({ slot }) => !slotsOn(classroom, date).includes(slot));
-  return (
-    lessonDateProblem(classroom, date, today) ??
-    (lost ? problemOf('slotOutOfRange', { slot: lost.slot }) : null)
-  );
-}
+import { calendarProblem, slotsOfForm } from './opening.js';
 
 export function useRollCall(classroom, opening) {
   const texts = useTexts();
@@ -50,7 +43,7 @@ export function useRollCall(classroom, opening) {
 
   return {
     draft,
-    problem: calendarProblem(classroom, form, today),
+    problem: calendarProblem(classroom, form.date, slotsOfForm(form), today),
     mark,
     markAllPresent,
     note: (studentId, text) => change((latest) => withNote(latest, studentId, text)),

@@ -8,6 +8,7 @@ export const attendance = {
   slotAt: 'Lesson {{slot}} at {{time}}',
   slotRecorded: '{{name}} (done)',
   content: 'Lesson content',
+  contentShort: 'Content',
   contentPlaceholder: 'What was taught?',
   noContent: 'No content',
   allPresent: 'All present',

@@ -8,6 +8,7 @@ export const attendance = {
   slotAt: 'Aula {{slot}} às {{time}}',
   slotRecorded: '{{name}} (feita)',
   content: 'Conteúdo da aula',
+  contentShort: 'Conteúdo',
   contentPlaceholder: 'O que foi trabalhado?',
   noContent: 'Sem conteúdo',
   allPresent: 'Todos presentes',

@@ -24,6 +24,7 @@ export const problems = {
   titleRequired: 'Digite um título.',
   titleTooLong: 'O título pode ter no máximo {{max}} caracteres.',
   dateOutsidePeriod: 'A data deve estar dentro do período, de {{startDate}} a {{endDate}}.',
+  dateInNoPeriod: 'Esta data não fica em nenhum período da turma.',
   unknownInstrument: 'Escolha um dos instrumentos da turma.',
   weightRequired: 'Digite o peso.',
   weightNotPositive: 'O peso deve ser maior que zero.',

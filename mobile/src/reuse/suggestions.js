@@ -1,0 +1,53 @@
+// Contents that a lesson can take over: this class's last one, and those that parallel classes had around its date.
+import { areParallel, carriedSkills, daysBetween, lessonKey } from '@caderneta/core';
+import { groupsOf } from '../db/identity.js';
+import { readClasses } from '../db/reference.js';
+
+const MAX_SUGGESTIONS = 6;
+// Two double lessons: a parallel class may be a lesson ahead.
+const LOOK_BACK = 4;
+
+const readWritten = (store, range, params) =>
+  store.list(
+    `SELECT json_remove(data, '$.marks', '$.notes') AS item, key FROM entries
+     WHERE teacher_id = $teacher AND class_id = $classId AND kind = 'lesson' AND trim(data ->> 'content') <> ''
+       AND ${range} LIMIT $limit`,
+    params,
+  );
+
+const BEFORE = 'key < $key ORDER BY key DESC';
+const FROM = 'key >= $key ORDER BY key';
+
+async function readAround(store, classroom, source, date) {
+  const where = { classId: source.id, key: date };
+  const lessons = await Promise.all([
+    readWritten(store, BEFORE, { ...where, limit: LOOK_BACK }),
+    readWritten(store, FROM, { ...where, limit: 2 }),
+  ]);
+  return lessons.flat().map((lesson) => suggestionOf(classroom, source, lesson));
+}
+
+const suggestionOf = (classroom, source, { date, content, skills }) => ({
+  own: source.id === classroom.id,
+  className: source.name,
+  date,
+  content,
+  skills: carriedSkills(source, classroom, skills),
+});
+
+/** `[{ own, className, date, content, skills }]`: her own class's first, then the nearest in date, each once. */
+export async function readSuggestions(store, classroom, { date, slot }) {
+  const parallel = (await readClasses(store)).filter((other) => areParallel(classroom, other));
+  const [last, ...around] = await Promise.all([
+    readWritten(store, BEFORE, { classId: classroom.id, key: lessonKey(date, slot), limit: 1 }),
+    ...parallel.map((source) => readAround(store, classroom, source, date)),
+  ]);
+  const distance = (suggestion) => Math.abs(daysBetween(date, suggestion.date));
+  const all = [
+    ...last.map((lesson) => suggestionOf(classroom, classroom, lesson)),
+    ...around.flat().sort((a, b) => distance(a) - distance(b)),
+  ];
+  return groupsOf(all, ({ content, skills }) => [content, skills])
+    .map(([first]) => first)
+    .slice(0, MAX_SUGGESTIONS);
+}
