@@ -10,6 +10,8 @@ import { ChartCard, Legend } from './parts.jsx';
 import { NotesCard, StudentNotes } from './StudentNotes.jsx';
 import { passMarkText, proseOf, remarksText, resultsLegend } from './wording.js';
 
+const TITLE_WIDTH = 96;
+
 export function AchievementView({ report, header }) {
   const texts = useTexts();
   const { t } = texts;
@@ -60,7 +62,7 @@ function columnsOf({ t, format }, { classroom, parts }) {
     ...parts.flatMap((part) => [
       ...part.assessments.map(({ title, date }) => ({
         ...column(title, format.day(date)),
-        width: width + 12,
+        width: Math.max(width, TITLE_WIDTH),
       })),
       ...part.workings.map((field) => column(t(`reports.results.${field}`), periodName(part))),
     ]),

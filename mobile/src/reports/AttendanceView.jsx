@@ -1,8 +1,9 @@
 // The attendance report on screen: the class by week, then each student's totals and months.
+import { MINIMUM_ATTENDANCE } from '@caderneta/core';
 import { capitalised } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Table } from '../ui/Table.jsx';
-import { attendanceColumns, isLow, MINIMUM_ATTENDANCE, percentCell, studentRow } from './cells.js';
+import { attendanceColumns, isLow, percentCell, studentRow } from './cells.js';
 import { ChartCard, Legend } from './parts.jsx';
 import { justifiedText, lessonCountText } from './wording.js';
 

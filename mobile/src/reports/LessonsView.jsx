@@ -2,7 +2,6 @@
 import { countMarks, lessonKey } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { slotsText } from '../attendance/wording.js';
-import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { CardList } from '../ui/Card.jsx';
@@ -41,9 +40,8 @@ function Lesson({ students, lesson }) {
       </View>
       <View style={layout.fill}>
         <Text color={content ? 'text' : 'waiting'}>{content || t('attendance.noContent')}</Text>
-        <Text kind="small">
-          {dotted(t('attendance.presentOf', countMarks(students, lesson)), skillsText(texts, lesson))}
-        </Text>
+        <Text kind="small">{t('attendance.presentOf', countMarks(students, lesson))}</Text>
+        {lesson.skills?.length > 0 && <Text kind="small">{skillsText(texts, lesson)}</Text>}
       </View>
     </View>
   );

@@ -6,14 +6,14 @@ import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Select } from '../ui/Select.jsx';
-import { DATES, periodChoice, withEnd, YEAR } from './span.js';
+import { DATES, periodSpan, withEnd, YEAR } from './span.js';
 
 /** `choice` is what `chosenSpan` takes, and `span` what it gives. */
-export function SpanPicker({ classroom, choice, span, today, onChange }) {
+export function SpanPicker({ classroom, choice, span, today, byPeriod, onChange }) {
   const { t, format } = useTexts();
   const [picking, setPicking] = useState(null);
   const options = [
-    ...classroom.periods.map((period) => ({ value: periodChoice(period).value, label: period.name })),
+    ...classroom.periods.map((period) => ({ value: periodSpan(period).value, label: period.name })),
     { value: YEAR, label: t('reports.wholeYear') },
     { value: DATES, label: t('reports.dates') },
   ];
@@ -24,7 +24,7 @@ export function SpanPicker({ classroom, choice, span, today, onChange }) {
       <Select
         label={t('common.period')}
         value={span.value}
-        options={options}
+        options={byPeriod ? options.slice(0, classroom.periods.length) : options}
         onChange={(value) => onChange({ ...thisMonth, ...choice, value })}
       />
       {span.value === DATES && (

@@ -23,11 +23,11 @@ export function shownWeight(rule, { weight }) {
 function bandStarts(rule) {
   const { min, max, step, passMark } = rule;
   const width = Math.max(1, Math.round((max - min) / BANDS / step)) * step;
-  const count = Math.max(1, Math.round((max - min) / width)) + (width === step ? 1 : 0);
+  const count = Math.round((max - min) / width) + 1;
   const starts = Array.from({ length: count }, (_, n) =>
     Number((min + n * width).toFixed(gradeDecimals(rule))),
   );
-  return [...new Set([...starts, passMark ?? min])].sort((a, b) => a - b);
+  return [...new Set([...starts.filter((from) => from <= max), passMark ?? min])].sort((a, b) => a - b);
 }
 
 /** How many results there are of each concept, or in each band of grades: `{ from, count }`. */

@@ -1,8 +1,8 @@
 // Rows and cells for the reports' tables on screen.
-import { displayName } from '@caderneta/core';
+import { displayName, MINIMUM_ATTENDANCE } from '@caderneta/core';
 import { enrolmentNote, gradeText, isProvisional, resultText } from './wording.js';
 
-export const MINIMUM_ATTENDANCE = 75;
+const LETTER_WIDTH = 10;
 
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
@@ -49,10 +49,8 @@ export function standingCell(texts, rule, standing = { value: null }) {
   };
 }
 
-const LETTER_WIDTH = 10;
-
 /** A concept may be a phrase, and must not be cut. */
-export const gradeWidth = (rule) => Math.max(84, ...rule.concepts.map(({ length }) => length * LETTER_WIDTH));
+export const gradeWidth = (rule) => Math.max(76, ...rule.concepts.map(({ length }) => length * LETTER_WIDTH));
 
 export const attendanceColumns = ({ t }) => [
   { title: t('reports.attendance.percent'), width: 78 },

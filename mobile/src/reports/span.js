@@ -1,13 +1,28 @@
 // The dates that a report covers: a period, the whole year, or two dates of her choice. Both ends are included.
+// A span is `{ value, from, to, name?, period? }`, where `value` is its option in the picker.
 
-export const periodSpan = (period) => ({ name: period.name, from: period.startDate, to: period.endDate });
+export const [YEAR, DATES] = ['year', 'dates'];
+
+export const periodSpan = (period) => ({
+  value: `period:${period.id}`,
+  from: period.startDate,
+  to: period.endDate,
+  name: period.name,
+  period,
+});
 
 /** By the calendar too, since a school day may lie outside every period. */
 export function yearSpan(classroom) {
   const ends = classroom.periods.flatMap(({ startDate, endDate }) => [startDate, endDate]);
   const schoolDays = Object.keys(classroom.days).filter((date) => classroom.days[date].isSchoolDay);
   const dates = [...ends, ...schoolDays].sort();
-  return { name: String(classroom.schoolYear), from: dates[0], to: dates.at(-1) };
+  return { value: YEAR, from: dates[0], to: dates.at(-1), name: String(classroom.schoolYear) };
+}
+
+/** Her choice, by the calendar as it is now. The year stands in for a period that a sync has removed. */
+export function chosenSpan(classroom, { value, from, to }) {
+  if (value === DATES) return { value, from, to };
+  return classroom.periods.map(periodSpan).find((span) => span.value === value) ?? yearSpan(classroom);
 }
 
 /** Moves one end, `from` or `to`, and takes the other along rather than let them cross. */
@@ -18,14 +33,3 @@ export const isInSpan = ({ from, to }, date) => from <= date && date <= to;
 
 export const periodsIn = (classroom, { from, to }) =>
   classroom.periods.filter(({ startDate, endDate }) => startDate <= to && from <= endDate);
-
-export const [YEAR, DATES] = ['year', 'dates'];
-
-export const periodChoice = (period) => ({ value: `period:${period.id}` });
-
-/** A choice is `{ value, from?, to? }`. The year stands in for a period that a sync has removed. */
-export function chosenSpan(classroom, { value, from, to }) {
-  if (value === DATES) return { value, from, to };
-  const period = classroom.periods.find((each) => periodChoice(each).value === value);
-  return period ? { value, ...periodSpan(period) } : { value: YEAR, ...yearSpan(classroom) };
-}

@@ -3,13 +3,17 @@ import { achievementReport } from './achievement.js';
 import { AchievementView } from './AchievementView.jsx';
 import { attendanceReport, lessonsReport } from './attendance.js';
 import { AttendanceView } from './AttendanceView.jsx';
+import { councilReport } from './council.js';
+import { CouncilView } from './CouncilView.jsx';
 import { LessonsView } from './LessonsView.jsx';
 import { achievementPdf } from './pdf/achievement.js';
 import { attendancePdf } from './pdf/attendance.js';
+import { councilPdf } from './pdf/council.js';
 import { lessonsPdf } from './pdf/lessons.js';
 
 export const REPORT_TYPES = {
   attendance: { build: attendanceReport, View: AttendanceView, pdf: attendancePdf, lacks: 'lessons' },
   lessons: { build: lessonsReport, View: LessonsView, pdf: lessonsPdf, lacks: 'lessons' },
   achievement: { build: achievementReport, View: AchievementView, pdf: achievementPdf, lacks: 'results' },
+  council: { build: councilReport, View: CouncilView, pdf: councilPdf, lacks: 'lessons', byPeriod: true },
 };

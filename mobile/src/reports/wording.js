@@ -93,3 +93,9 @@ export function resultsLegend(texts, { classroom: { rule }, partial }) {
     partial && t('reports.results.partial'),
   ].filter(Boolean);
 }
+
+export const councilLegend = (texts, report) => [
+  ...resultsLegend(texts, report),
+  justifiedText(texts, report.classroom.rule),
+  texts.t('students.passOn'),
+];

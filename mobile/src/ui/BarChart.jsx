@@ -8,7 +8,7 @@ import { Text } from './Text.jsx';
 
 const [TOP, BASE, HEIGHT] = [16, 88, 106];
 // As many figures and names as fit side by side at 320 dp.
-const [MAX_FIGURE_LETTERS, MAX_LABEL_LETTERS] = [36, 40];
+const [MAX_FIGURE_LETTERS, MAX_LABEL_LETTERS] = [36, 44];
 const WIDEST_BAR = 16;
 
 const percent = (share) => `${share.toFixed(2)}%`;

@@ -92,7 +92,14 @@ export const reports = {
     partial: 'Only the assessments on these dates are listed. The result is that of the whole period.',
     legend: 'Ex.: exempt · —: no result',
   },
-  council: { warnings: 'Warnings' },
+  council: {
+    warnings: 'Warnings',
+    year: 'Year',
+    yearPercent: 'Attendance in the year',
+    flagged_zero: 'No student has a warning',
+    flagged_one: '{{count}} student has warnings, listed under the table',
+    flagged_other: '{{count}} students have warnings, listed under the table',
+  },
   pdf: {
     title: 'Class register · {{report}}',
     school: 'School',

@@ -87,7 +87,14 @@ export const reports = {
     partial: 'Só as avaliações destas datas são listadas. O resultado é o do período inteiro.',
     legend: 'Disp.: dispensado · —: sem resultado',
   },
-  council: { warnings: 'Alertas' },
+  council: {
+    warnings: 'Avisos',
+    year: 'Ano',
+    yearPercent: 'Frequência no ano',
+    flagged_zero: 'Nenhum aluno com aviso',
+    flagged_one: '{{count}} aluno com aviso, descrito abaixo da tabela',
+    flagged_other: '{{count}} alunos com avisos, descritos abaixo da tabela',
+  },
   pdf: {
     title: 'Diário de classe · {{report}}',
     school: 'Escola',

@@ -1,38 +1,20 @@
 // The achievement register: for each period its assessments, the grades and results, remarks, and texts in full.
 import { DASH, dotted } from '../../i18n/format.js';
 import { shownWeight } from '../achievement.js';
+import { gradeText, proseOf, remarksText, resultsLegend, skillsText } from '../wording.js';
 import {
-  gradeText,
-  passMarkText,
-  proseOf,
-  remarksText,
-  resultsLegend,
-  resultText,
-  skillsText,
-} from '../wording.js';
-import { widthFor } from './grid.js';
-import { registerCells, reportDocument, stacked, studentColumns } from './register.js';
+  figureColumn,
+  figureRows,
+  registerCells,
+  reportDocument,
+  resultCell,
+  shadingNote,
+  stacked,
+  studentColumns,
+} from './register.js';
 
 // What the names leave of a sheet.
 const [UPRIGHT_ROOM, LANDSCAPE_ROOM] = [490, 820];
-const WIDEST_COLUMN = 150;
-
-/** Wide enough that no title, grade or word of a concept is broken. */
-export const figureColumn = (title, cells) => ({
-  title,
-  align: 'center',
-  width: Math.min(
-    WIDEST_COLUMN,
-    widthFor('compact', [title, '000,0', ...cells.map((cell) => cell.text ?? cell)]),
-  ),
-  cells,
-});
-
-export const resultCell = (texts, rule, standing) => ({
-  text: resultText(texts, rule, standing),
-  bold: true,
-  shaded: standing.belowPass,
-});
 
 function figureColumns(texts, rule, { assessments, standings, workings }) {
   const { t, format } = texts;
@@ -101,7 +83,7 @@ function periodSections(texts, report, part, tables) {
       title: t('reports.results.results'),
       type: 'compact',
       columns: [...studentColumns(texts), ...columns],
-      rows: standings.map((standing, row) => [...named(standing), ...columns.map(({ cells }) => cells[row])]),
+      rows: figureRows(standings.map(named), columns),
     })),
     {
       title: t('reports.results.texts'),
@@ -149,6 +131,6 @@ export function achievementPdf(texts, report, issue) {
     sections: report.parts.flatMap((part, n) =>
       periodSections(texts, report, part, tablesOf(columns[n], room)),
     ),
-    legend: [...resultsLegend(texts, report), passMarkText(texts, rule) && texts.t('reports.results.shaded')],
+    legend: [...resultsLegend(texts, report), shadingNote(texts, rule)],
   });
 }

@@ -15,6 +15,7 @@ const TITLE = { fontSize: 15, lineHeight: 22, bold: true };
 const NOTE = { fontSize: 9, lineHeight: 12 };
 // For the summary and the page number.
 const CORNER_WIDTH = 340;
+const [LABEL_WIDTH, LETTERS_UNDER_A_LABEL] = [124, 18];
 const SIGNING_HEIGHT = 44;
 
 // WebKit prints a pixel larger than Chromium does, then shrinks a wide page to fit: a fixed width makes them agree.
@@ -27,6 +28,14 @@ function sheetSize(landscape) {
   };
 }
 
+/** Each has room for its label, and a share of the rest by the length of its text. */
+function factColumns(facts, width) {
+  const needs = facts.map(({ text }) => Math.min(Math.max(text.length - LETTERS_UNDER_A_LABEL, 1), 30));
+  const share = (width - facts.length * LABEL_WIDTH) / sum(needs);
+  const others = needs.slice(1).map((need) => ({ width: LABEL_WIDTH + Math.floor(need * share) }));
+  return widthsOf([{}, ...others], width);
+}
+
 function factGrids({ t }, { classroom, teacher, period, landscape }, width) {
   const fact = (name, text) => ({ label: t(`reports.pdf.${name}`), text, bold: true });
   const shift = t(`common.shift.${classroom.shift}`);
@@ -37,7 +46,7 @@ function factGrids({ t }, { classroom, teacher, period, landscape }, width) {
     fact('period', period),
   ];
   return (landscape ? [[...who, ...what]] : [who, what]).map((facts) => {
-    const grid = { type: landscape ? TYPES.compact : TYPES.roomy, columns: widthsOf(facts, width) };
+    const grid = { type: landscape ? TYPES.compact : TYPES.roomy, columns: factColumns(facts, width) };
     return { ...grid, rows: [measureRow(grid, facts)] };
   });
 }

@@ -8,7 +8,7 @@ export const RULE = 1;
 export const TYPES = {
   roomy: { name: 'roomy', fontSize: 11, lineHeight: 14, padX: 4, padY: 3 },
   compact: { name: 'compact', fontSize: 10, lineHeight: 12, padX: 3, padY: 1 },
-  dense: { name: 'dense', fontSize: 10, lineHeight: 13, padX: 1, padY: 0 },
+  dense: { name: 'dense', fontSize: 10, lineHeight: 13, padX: 3, padY: 0 },
 };
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -45,7 +45,8 @@ export function measureRow({ type, columns }, cells, look) {
     };
     const spanned = columns.slice(next, next + cell.span);
     next += cell.span;
-    const width = sum(spanned.map((column) => column.width)) - 2 * type.padX - RULE;
+    const padding = cell.align === 'center' ? 0 : 2 * type.padX;
+    const width = sum(spanned.map((column) => column.width)) - padding - RULE;
     cell.lines = linesOf(String(cell.text), { width, fontSize: type.fontSize, bold: cell.bold });
     return cell;
   };
@@ -74,7 +75,7 @@ table { table-layout: fixed; border-collapse: collapse; }
 td { border: ${RULE}px solid #444; vertical-align: top; white-space: pre; }
 thead td { vertical-align: middle; }
 small { display: block; font-size: 8px; font-weight: normal; text-transform: uppercase; }
-.center { text-align: center; }
+table tr td.center { text-align: center; padding-left: 0; padding-right: 0; }
 .right { text-align: right; }
 .bold { font-weight: bold; }
 .shaded { background: #e4e4e4; }

@@ -1,8 +1,11 @@
-// What the class's printed reports share: their heading, their file name, and the columns that name a student.
+// What the class's printed reports share: their heading, their file name, and their columns of names and figures.
 import { displayName } from '@caderneta/core';
 import { dotted } from '../../i18n/format.js';
-import { enrolmentNote, spanText } from '../wording.js';
+import { enrolmentNote, passMarkText, resultText, spanText } from '../wording.js';
 import { pdfDocument } from './document.js';
+import { widthFor } from './grid.js';
+
+const WIDEST_COLUMN = 150;
 
 export const stacked = (...lines) => lines.filter(Boolean).join('\n');
 
@@ -38,3 +41,26 @@ export function studentCells(texts, student, report, { withCivilName }) {
 
 export const registerCells = (texts, student, report) =>
   studentCells(texts, student, report, { withCivilName: true });
+
+/** A column with its cells, wide enough that no title, grade or word of a concept is broken. */
+export const figureColumn = (title, cells) => ({
+  title,
+  align: 'center',
+  width: Math.min(
+    WIDEST_COLUMN,
+    widthFor('compact', [title, '000', ...cells.map((cell) => cell.text ?? cell)]),
+  ),
+  cells,
+});
+
+export const figureRows = (names, columns) =>
+  names.map((name, row) => [...name, ...columns.map(({ cells }) => cells[row])]);
+
+/** `standing` is undefined in a period that the student had no part in. */
+export const resultCell = (texts, rule, standing = { value: null }) => ({
+  text: resultText(texts, rule, standing),
+  bold: true,
+  shaded: standing.belowPass,
+});
+
+export const shadingNote = (texts, rule) => passMarkText(texts, rule) && texts.t('reports.results.shaded');

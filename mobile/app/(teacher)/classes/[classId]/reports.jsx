@@ -7,7 +7,7 @@ import { useToday } from '../../../../src/data/useClock.js';
 import { useShare } from '../../../../src/data/useShare.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { UnsentNotice, WithRecords } from '../../../../src/reports/parts.jsx';
-import { chosenSpan, periodChoice } from '../../../../src/reports/span.js';
+import { chosenSpan, periodSpan } from '../../../../src/reports/span.js';
 import { SpanPicker } from '../../../../src/reports/SpanPicker.jsx';
 import { REPORT_TYPES } from '../../../../src/reports/types.js';
 import { Button } from '../../../../src/ui/Button.jsx';
@@ -33,9 +33,9 @@ function Report({ classroom, records }) {
   const today = useToday();
   const { share, sharing } = useShare();
   const [type, setType] = useState('attendance');
-  const [choice, setChoice] = useState(periodChoice(currentPeriod(classroom, today)));
-  const { build, View, pdf, lacks } = REPORT_TYPES[type];
-  const report = build(classroom, records, chosenSpan(classroom, choice));
+  const [choice, setChoice] = useState({ value: periodSpan(currentPeriod(classroom, today)).value });
+  const { build, View, pdf, lacks, byPeriod } = REPORT_TYPES[type];
+  const report = build(classroom, records, chosenSpan(classroom, choice), today);
   const tabs = Object.keys(REPORT_TYPES).map((value) => ({ value, label: t(`reports.tabs.${value}`) }));
   const header = (
     <>
@@ -45,6 +45,7 @@ function Report({ classroom, records }) {
         choice={choice}
         span={report.span}
         today={today}
+        byPeriod={byPeriod}
         onChange={setChoice}
       />
       <UnsentNotice report={report} />
