@@ -8,12 +8,7 @@ import { CountsBadge } from '../outbox/SyncBadge.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { Row } from '../ui/Row.jsx';
-import { classTitle } from './wording.js';
-
-// Numeric, so that Turma 82 comes before Turma 101.
-const names = new Intl.Collator('pt-BR', { numeric: true });
-const bySchoolAndName = (a, b) =>
-  names.compare(a.school.name, b.school.name) || names.compare(classTitle(a), classTitle(b));
+import { bySchoolAndName, classTitle } from './wording.js';
 
 export function ClassList({ classes, counts }) {
   return groupsOf([...classes].sort(bySchoolAndName), (row) => row.schoolId).map((rows) => (

@@ -5,6 +5,11 @@ import { dotted } from '../i18n/format.js';
 /** Turma 82 · Matemática */
 export const classTitle = (classroom) => dotted(classroom.name, classroom.component.name);
 
+// Numeric, so that Turma 82 comes before Turma 101.
+const names = new Intl.Collator('pt-BR', { numeric: true });
+export const bySchoolAndName = (a, b) =>
+  names.compare(a.school.name, b.school.name) || names.compare(classTitle(a), classTitle(b));
+
 /** 0 a 10, de 0,5 em 0,5 */
 export const scaleText = ({ t, format }, rule) =>
   t('classes.scale', {

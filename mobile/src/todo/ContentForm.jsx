@@ -50,9 +50,13 @@ export function ContentForm({ classroom, opening }) {
         <RestoredDraftNotice draft={draft} />
         {(count > 0 || form.content !== '') && (
           <ContentCard
+            classroom={classroom}
+            date={form.date}
+            slot={form.lessons[0]?.slot ?? 1}
             content={form.content}
+            skills={form.skills}
             readOnly={count === 0 || problem?.code === 'periodClosed'}
-            onChange={(content) => draft.change((latest) => ({ ...latest, content }))}
+            onChange={(fields) => draft.change((latest) => ({ ...latest, ...fields }))}
           />
         )}
         {count > 1 && <Text kind="small">{t('today.content.together', { lessons: count })}</Text>}

@@ -1,8 +1,10 @@
 // One text for a day's lessons that were saved without content, so that a double lesson's is typed once.
-// The form, which is also its draft, is `{ date, content, lessons: [{ slot, basedOn, saved }] }`.
-import { cleanText, isBlank, lessonKey } from '@caderneta/core';
+// The form, which is also its draft, is `{ date, content, skills, lessons: [{ slot, basedOn, saved }] }`.
+import { cleanText, isBlank, lessonKey, sameJson } from '@caderneta/core';
 import { readDraft } from '../db/drafts.js';
 import { readEntries } from '../db/records.js';
+
+const skillsOf = (lessons) => [...new Set(lessons.flatMap(({ saved }) => saved.skills ?? []))];
 
 /** A lesson that has content is left out. A draft brings only its text, so it cannot undo a later change of marks. */
 export async function readContentOpening(store, classId, date) {
@@ -14,15 +16,23 @@ export async function readContentOpening(store, classId, date) {
   const lessons = entries
     .filter(({ data }) => data && isBlank(data.content))
     .map(({ data, basedOn }) => ({ slot: data.slot, basedOn, saved: data }));
-  const saved = { date, content: '', lessons };
-  return { name, saved, restored: draft && { ...saved, content: draft.content } };
+  const saved = { date, content: '', skills: skillsOf(lessons), lessons };
+  return {
+    name,
+    saved,
+    restored: draft && { ...saved, content: draft.content, skills: draft.skills ?? saved.skills },
+  };
 }
 
-export const contentEdits = (classId, { date, content, lessons }) =>
+export const contentEdits = (classId, { date, content, skills, lessons }) =>
   lessons.map(({ slot, basedOn, saved }) => ({
     classId,
     kind: 'lesson',
     key: lessonKey(date, slot),
     basedOn,
-    data: { ...saved, content: cleanText(content).trim() },
+    data: {
+      ...saved,
+      content: cleanText(content).trim(),
+      ...(!sameJson(skills, skillsOf(lessons)) && { skills }),
+    },
   }));
