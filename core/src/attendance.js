@@ -26,11 +26,13 @@ function tally(students, lessons) {
 
 export const countMarks = (students, lesson) => tally(students, [lesson]);
 
+export const attendancePercent = (rule, { present, justified, marked }) =>
+  percentOf(present + (rule.justifiedCountsAsPresent === false ? 0 : justified), marked);
+
 /** Over all the marks together, so that a late joiner does not weigh as much as a whole year. */
 export function classAttendanceOf(rule, students, lessons) {
   const counts = tally(students, lessons);
-  const attended = counts.present + (rule.justifiedCountsAsPresent === false ? 0 : counts.justified);
-  return { ...counts, percent: percentOf(attended, counts.marked) };
+  return { ...counts, percent: attendancePercent(rule, counts) };
 }
 
 export const attendanceOf = (rule, student, lessons) => classAttendanceOf(rule, [student], lessons);

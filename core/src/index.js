@@ -12,6 +12,7 @@ export * from './formulas.js';
 export * from './grades.js';
 export * from './justification.js';
 export * from './limits.js';
+export * from './periodFigures.js';
 export * from './periodResults.js';
 export * from './problems.js';
 export * from './records.js';

@@ -26,3 +26,15 @@ export function justificationOf({ lessons, from, to, ...context }) {
   const all = remarkings({ ...context, lessons: inRange }, 'absent', 'justified');
   return { changes: all.filter(({ problem }) => !problem), blocked: all.filter(({ problem }) => problem) };
 }
+
+/**
+ * The dates that a note most likely covers: the last days in a row with an absence, of those that
+ * `attendanceByDay` gives. Null with no absence.
+ */
+export function latestAbsences(days) {
+  let range = null;
+  days.forEach(({ date, absent }, index) => {
+    if (absent > 0) range = { from: days[index - 1]?.absent > 0 ? range.from : date, to: date };
+  });
+  return range;
+}

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aClassroom, aLesson, aStudent, leftOn } from '../test/builders.js';
-import { justificationOf } from './justification.js';
+import { justificationOf, latestAbsences } from './justification.js';
 
 function justify(lessons, from, to, options) {
   const classroom = aClassroom(options);
@@ -70,4 +70,12 @@ test('one who has left is justified only for the days of enrolment', () => {
     { students },
   );
   assert.deepEqual([keysOf(changes), blocked], [['04-10/1'], []]);
+});
+
+test('the dates offered first are those of the latest absences in a row', () => {
+  const daysOf = (...absences) =>
+    absences.map((absent, index) => ({ date: `2026-04-0${index + 1}`, absent }));
+  assert.deepEqual(latestAbsences(daysOf(2, 0, 1, 2, 0)), { from: '2026-04-03', to: '2026-04-04' });
+  assert.deepEqual(latestAbsences(daysOf(1)), { from: '2026-04-01', to: '2026-04-01' });
+  assert.equal(latestAbsences(daysOf(0, 0)), null);
 });

@@ -1,6 +1,6 @@
 // Which students need attention. The school's own limits count all subjects and a teacher sees only hers,
 // so these are warnings to pass on. Percentages are compared as they are shown, so the two never disagree.
-import { attendanceOf, markOf, percentOf } from './attendance.js';
+import { attendancePercent, markOf, percentOf } from './attendance.js';
 import { isInPeriod } from './calendar.js';
 import { isEnrolledOn } from './students.js';
 import { compareText } from './text.js';
@@ -8,58 +8,69 @@ import { compareText } from './text.js';
 /** The national minimum, in percent. */
 export const MINIMUM_ATTENDANCE = 75;
 /** The state's thresholds for its truancy notice (FICAI). */
-export const ABSENCE_RUN_DAYS = 5;
-export const MONTH_ABSENCE_PERCENT = 20;
+const ABSENCE_RUN_DAYS = 5;
+const MONTH_ABSENCE_PERCENT = 20;
 /** Or one missed double lesson would flag a student in the first week of every month. */
-export const DAYS_BEFORE_WARNING = 3;
+const DAYS_BEFORE_WARNING = 3;
 
 const monthOf = (date) => date.slice(0, 7);
-const lessonsIn = (days) => days.flatMap(({ lessons }) => lessons);
 
-/** The days on which a student has a mark, oldest first: `{ date, lessons }` with that day's attendance. */
-export function attendanceByDay(rule, student, lessons) {
-  const byDate = new Map();
+/** The days on which a student has a mark, oldest first: `{ date, present, absent, justified, marked }`. */
+export function attendanceByDay(student, lessons) {
+  const days = new Map();
   for (const lesson of lessons) {
-    if (markOf(student, lesson)) byDate.set(lesson.date, [...(byDate.get(lesson.date) ?? []), lesson]);
+    const { date } = lesson;
+    const mark = markOf(student, lesson);
+    if (!mark) continue;
+    const day = days.get(date) ?? { date, present: 0, absent: 0, justified: 0, marked: 0 };
+    day[mark] += 1;
+    day.marked += 1;
+    days.set(date, day);
   }
-  return [...byDate]
-    .map(([date, held]) => ({ date, lessons: held, ...attendanceOf(rule, student, held) }))
-    .sort((a, b) => compareText(a.date, b.date));
+  return [...days.values()].sort((a, b) => compareText(a.date, b.date));
+}
+
+function totalOf(days) {
+  const total = { present: 0, absent: 0, justified: 0, marked: 0 };
+  for (const day of days) {
+    total.present += day.present;
+    total.absent += day.absent;
+    total.justified += day.justified;
+    total.marked += day.marked;
+  }
+  return total;
 }
 
 /** The latest run that reaches the period. A day with no mark says nothing: it neither counts nor breaks one. */
 function absenceRun(days, period) {
-  const runs = [{ dates: [], back: null }];
+  const runs = [[]];
   for (const { date, absent, marked } of days) {
-    const run = runs.at(-1);
-    if (absent === marked) run.dates.push(date);
-    else if (run.dates.length > 0) {
-      run.back = date;
-      runs.push({ dates: [], back: null });
-    }
+    if (absent === marked) runs[0].push(date);
+    else if (runs[0].length > 0) runs.unshift([]);
   }
+  const [unbroken] = runs;
   const dates = runs
-    .filter((run) => run.dates.length >= ABSENCE_RUN_DAYS && run.dates[0] <= period.endDate)
-    .filter((run) => run.back === null || run.dates.at(-1) >= period.startDate)
-    .pop()?.dates;
+    .filter((run) => run.length >= ABSENCE_RUN_DAYS && run[0] <= period.endDate)
+    .find((run) => run === unbroken || run.at(-1) >= period.startDate);
   return dates && { kind: 'absenceRun', days: dates.length, from: dates[0], to: dates.at(-1) };
 }
 
-function lowAttendance(rule, student, days, scope) {
-  if (days.filter(({ percent }) => percent < 100).length < DAYS_BEFORE_WARNING) return null;
-  const { percent } = attendanceOf(rule, student, lessonsIn(days));
-  return percent < MINIMUM_ATTENDANCE ? { kind: 'lowAttendance', scope, percent } : null;
+function lowAttendance(rule, days, scope) {
+  const percent = attendancePercent(rule, totalOf(days));
+  if (percent >= MINIMUM_ATTENDANCE) return null;
+  const missed = days.filter((day) => attendancePercent(rule, day) < 100);
+  return missed.length < DAYS_BEFORE_WARNING ? null : { kind: 'lowAttendance', scope, percent };
 }
 
 /** A month counts whole, also where the period begins or ends in the middle of it. */
-function monthAbsences(rule, student, days, period) {
-  const missed = days.filter(({ absent }) => absent > 0).map(({ date }) => monthOf(date));
+function monthAbsences(days, { startDate, endDate }) {
+  const wholeMonths = { startDate: `${monthOf(startDate)}-01`, endDate: `${monthOf(endDate)}-31` };
+  const near = days.filter(({ date }) => isInPeriod(wholeMonths, date));
+  const missed = near.filter(({ absent }) => absent > 0).map(({ date }) => monthOf(date));
   const months = [...new Set(missed)]
-    .filter((month) => monthOf(period.startDate) <= month && month <= monthOf(period.endDate))
     .filter((month) => missed.filter((each) => each === month).length >= DAYS_BEFORE_WARNING)
     .map((month) => {
-      const held = lessonsIn(days.filter(({ date }) => monthOf(date) === month));
-      const { absent, marked } = attendanceOf(rule, student, held);
+      const { absent, marked } = totalOf(near.filter(({ date }) => date.startsWith(month)));
       return { month, percent: percentOf(absent, marked) };
     })
     .filter(({ percent }) => percent >= MONTH_ABSENCE_PERCENT);
@@ -83,13 +94,13 @@ function belowPass(rule, period, standing, today) {
  * - `{ kind: 'belowPass', value, partial }`
  */
 export function warningsOf({ classroom: { rule }, student, period, lessons, standing, today }) {
-  const days = attendanceByDay(rule, student, lessons);
+  const days = attendanceByDay(student, lessons);
   const inPeriod = days.filter(({ date }) => isInPeriod(period, date));
   const inYear = days.filter(({ date }) => date <= period.endDate);
   return [
     absenceRun(days, period),
-    lowAttendance(rule, student, inPeriod, 'period') ?? lowAttendance(rule, student, inYear, 'year'),
-    monthAbsences(rule, student, days, period),
+    lowAttendance(rule, inPeriod, 'period') ?? lowAttendance(rule, inYear, 'year'),
+    monthAbsences(days, period),
     belowPass(rule, period, standing, today),
   ].filter(Boolean);
 }

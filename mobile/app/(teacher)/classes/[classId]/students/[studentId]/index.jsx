@@ -1,0 +1,45 @@
+// A student's page: warnings, attendance, results, texts and notes.
+import { useDeferredValue } from 'react';
+import { useTexts } from '../../../../../../src/i18n/useTexts.js';
+import { openStudent } from '../../../../../../src/students/openStudent.js';
+import { StudentAttendance } from '../../../../../../src/students/StudentAttendance.jsx';
+import { StudentResults } from '../../../../../../src/students/StudentResults.jsx';
+import { StudentScreen } from '../../../../../../src/students/StudentScreen.jsx';
+import { StudentSummary } from '../../../../../../src/students/StudentSummary.jsx';
+import { StudentWritings } from '../../../../../../src/students/StudentWritings.jsx';
+import { Button } from '../../../../../../src/ui/Button.jsx';
+import { layout } from '../../../../../../src/ui/layout.js';
+import { Footer, Page } from '../../../../../../src/ui/Screen.jsx';
+
+export default function Student() {
+  return <StudentScreen Content={Profile} />;
+}
+
+function Profile({ profile }) {
+  const { t } = useTexts();
+  // What lies below the first screenful is drawn after it.
+  const whole = useDeferredValue(true, false);
+  return (
+    <>
+      <Page>
+        <StudentSummary profile={profile} />
+        <StudentAttendance profile={profile} />
+        {whole && <StudentResults profile={profile} />}
+        {whole && <StudentWritings profile={profile} />}
+      </Page>
+      <Footer>
+        <Button
+          look="outline"
+          label={t('students.justify.title')}
+          style={layout.grow}
+          onPress={() => openStudent(profile.student, 'justify')}
+        />
+        <Button
+          label={t('students.sheet.open')}
+          style={layout.grow}
+          onPress={() => openStudent(profile.student, 'share')}
+        />
+      </Footer>
+    </>
+  );
+}

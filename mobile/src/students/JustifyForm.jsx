@@ -1,0 +1,65 @@
+// Before a justification: its dates, the lessons that will change, and those that cannot.
+import { useEntries } from '../data/reads.js';
+import { useWrite } from '../data/useWrite.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { Button } from '../ui/Button.jsx';
+import { Heading } from '../ui/Heading.jsx';
+import { layout } from '../ui/layout.js';
+import { Footer, Page } from '../ui/Screen.jsx';
+import { EmptyState, Spinner } from '../ui/States.jsx';
+import { Text } from '../ui/Text.jsx';
+import { planJustification, saveMarks } from './justifying.js';
+import { JustifyLessons } from './JustifyLessons.jsx';
+import { JustifyRange } from './JustifyRange.jsx';
+
+export function JustifyForm({ profile, range, onRange, onSaved }) {
+  const { t } = useTexts();
+  const write = useWrite();
+  const entries = useEntries(profile.classroom.id, 'lesson', range);
+  const { changes, blocked, edits } = planJustification(profile, entries ?? [], range);
+  const count = changes.length;
+  return (
+    <>
+      <Page>
+        <Text color="quiet">{t('students.justify.lead')}</Text>
+        <JustifyRange profile={profile} range={range} onChange={onRange} />
+        {!entries && <Spinner />}
+        {entries && count + blocked.length === 0 && (
+          <EmptyState
+            icon="calendar-check-outline"
+            title={t('students.justify.none')}
+            text={t('students.justify.onlyRecorded')}
+          />
+        )}
+        {count > 0 && (
+          <>
+            <Heading>{t('students.justify.changes', { count })}</Heading>
+            <JustifyLessons
+              items={changes}
+              badge={{ tone: 'waiting', icon: 'arrow-right', label: t('students.day.justified') }}
+            />
+            <Text kind="small">{t('students.justify.onlyRecorded')}</Text>
+          </>
+        )}
+        {blocked.length > 0 && (
+          <>
+            <Heading>{t('students.justify.blocked', { count: blocked.length })}</Heading>
+            <JustifyLessons
+              items={blocked}
+              badge={{ tone: 'bad', icon: 'lock-outline', label: t('students.day.absent') }}
+            />
+            <Text kind="small">{t('students.justify.toOffice')}</Text>
+          </>
+        )}
+      </Page>
+      <Footer>
+        <Button
+          label={t('students.justify.confirm', { count })}
+          disabled={count === 0}
+          style={layout.grow}
+          onPress={() => write((store) => saveMarks(store, edits), onSaved)}
+        />
+      </Footer>
+    </>
+  );
+}

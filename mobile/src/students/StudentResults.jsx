@@ -1,0 +1,102 @@
+// A student's results: the periods as a chart, the year's forecast, and the grades behind each period.
+import { isNumeric } from '@caderneta/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { PeriodTabs } from '../classes/PeriodTabs.jsx';
+import { useTexts } from '../i18n/useTexts.js';
+import { openClass } from '../links.js';
+import { StandingGrades } from '../periods/StandingGrades.jsx';
+import { briefValue, yearValueText } from '../periods/wording.js';
+import { passMarkText } from '../reports/wording.js';
+import { BarChart } from '../ui/BarChart.jsx';
+import { Card, RowCard } from '../ui/Card.jsx';
+import { Heading } from '../ui/Heading.jsx';
+import { layout } from '../ui/layout.js';
+import { Row } from '../ui/Row.jsx';
+import { Text } from '../ui/Text.jsx';
+import { forecastLines, resultDetail } from './wording.js';
+
+export function StudentResults({ profile }) {
+  const { t } = useTexts();
+  const { classroom, periods, current, year } = profile;
+  const [periodId, setPeriodId] = useState(null);
+  const part = periods.find(({ period }) => period.id === periodId) ?? current;
+  if (!part) return null;
+  return (
+    <>
+      <Heading>{t('students.results')}</Heading>
+      {isNumeric(classroom.rule) && periods.some(({ value }) => Number.isFinite(value)) && (
+        <Card>
+          <PeriodChart rule={classroom.rule} periods={periods} />
+          {year.average !== null && <Forecast profile={profile} />}
+        </Card>
+      )}
+      {periods.length > 1 && (
+        <PeriodTabs classroom={classroom} value={part.period.id} onChange={setPeriodId} />
+      )}
+      {part.standing ? (
+        <PeriodGrades classroom={classroom} part={part} />
+      ) : (
+        <Text kind="small">{t('students.notInPeriod')}</Text>
+      )}
+    </>
+  );
+}
+
+function PeriodChart({ rule, periods }) {
+  const texts = useTexts();
+  const bars = periods.map(({ period, value, standing }) => ({
+    // Four whole names do not fit side by side.
+    label: periods.length > 3 ? period.name.slice(0, 6) : period.name.slice(0, 12),
+    spoken: period.name,
+    value: Number.isFinite(value) ? value : null,
+    text: briefValue(texts, rule, value),
+    tone: standing?.belowPass ? 'bad' : 'navy',
+  }));
+  const reference =
+    rule.passMark === null ? undefined : { label: passMarkText(texts, rule), value: rule.passMark };
+  return (
+    <BarChart
+      label={texts.t('students.byPeriod')}
+      bars={bars}
+      min={rule.min}
+      max={rule.max}
+      reference={reference}
+    />
+  );
+}
+
+function Forecast({ profile }) {
+  const texts = useTexts();
+  const { t } = texts;
+  return (
+    <View style={layout.tight}>
+      <Text kind="strong">{t('students.forecast.title')}</Text>
+      {forecastLines(texts, profile).map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
+      <Text kind="small">{t('periods.year.lastWord')}</Text>
+    </View>
+  );
+}
+
+function PeriodGrades({ classroom: { id, rule }, part }) {
+  const texts = useTexts();
+  const { period, standing } = part;
+  return (
+    <RowCard>
+      <View style={[layout.page, layout.stack]}>
+        <StandingGrades rule={rule} standing={standing} />
+      </View>
+      <Row
+        title={texts.t('periods.result')}
+        detail={resultDetail(texts, rule, standing)}
+        end={<Text kind="strong">{yearValueText(texts, rule, part)}</Text>}
+        chevron
+        onPress={() =>
+          openClass(id, 'period-results', { periodId: period.id, studentId: standing.student.id })
+        }
+      />
+    </RowCard>
+  );
+}

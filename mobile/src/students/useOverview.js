@@ -1,0 +1,30 @@
+// The current period of a class, for its home and its list of students.
+import { currentPeriod, KINDS, needingAttention, periodFiguresOf, standingsOf } from '@caderneta/core';
+import { useDeferredValue } from 'react';
+import { useRead } from '../data/reads.js';
+import { useToday } from '../data/useClock.js';
+import { readOverviewRecords } from './records.js';
+
+function overviewOf(context) {
+  return {
+    ...periodFiguresOf(context),
+    lessons: context.lessons,
+    attention: needingAttention({ ...context, standings: standingsOf(context) }),
+  };
+}
+
+/** `overview` is null while it loads, with no period, and while part of the class's history is missing. */
+export function useOverview(classroom) {
+  const today = useToday();
+  const period = currentPeriod(classroom, today);
+  const { id: classId, partial } = classroom;
+  const periodId = period?.id;
+  const latest = useRead(['overview', classId, periodId], { topics: KINDS, classId }, async (store) => ({
+    periodId,
+    ...(await readOverviewRecords(store, classId, periodId)),
+  }));
+  // Also when the records are at hand, the screen's buttons are drawn before any sum is done.
+  const records = useDeferredValue(latest, null);
+  const ready = period && !partial && records?.periodId === periodId;
+  return { period, overview: ready ? overviewOf({ ...records, classroom, period, today }) : null };
+}
