@@ -1,6 +1,6 @@
 // The three dots in a header, and the less frequent actions behind them.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, space } from '../theme.js';
@@ -14,18 +14,18 @@ import { Row } from './Row.jsx';
 export function MoreMenu({ items }) {
   const { t } = useTexts();
   const [open, setOpen] = useState(false);
+  const show = () => {
+    // An open keyboard would cover the last items.
+    Keyboard.dismiss();
+    setOpen(true);
+  };
   const choose = (item) => {
     setOpen(false);
     item.onPress();
   };
   return (
     <>
-      <IconButton
-        icon="dots-vertical"
-        color="onNavy"
-        label={t('common.more')}
-        onPress={() => setOpen(true)}
-      />
+      <IconButton icon="dots-vertical" color="onNavy" label={t('common.more')} onPress={show} />
       {open && (
         <Portal>
           <Modal

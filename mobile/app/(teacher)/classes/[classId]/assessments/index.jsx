@@ -1,0 +1,47 @@
+// Assessments, by period. It opens on the param `periodId`, or else on the current period.
+import { currentPeriod, periodById } from '@caderneta/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
+import { useToday } from '../../../../../src/data/useClock.js';
+import { AssessmentList } from '../../../../../src/grades/AssessmentList.jsx';
+import { usePlan } from '../../../../../src/grades/reads.js';
+import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { SyncNowButton } from '../../../../../src/outbox/SyncNowButton.jsx';
+import { Page } from '../../../../../src/ui/Screen.jsx';
+import { EmptyState, Spinner } from '../../../../../src/ui/States.jsx';
+
+export default function Assessments() {
+  const { t } = useTexts();
+  const classroom = useRouteClassroom();
+  return (
+    <ClassScreen classroom={classroom} title={t('grades.title')} needsHistory>
+      <ByPeriod classroom={classroom} />
+    </ClassScreen>
+  );
+}
+
+function ByPeriod({ classroom }) {
+  const { t } = useTexts();
+  const today = useToday();
+  const [periodId, setPeriodId] = useState(useLocalSearchParams().periodId);
+  const plan = usePlan(classroom.id);
+  const period = periodById(classroom, periodId) ?? currentPeriod(classroom, today);
+  if (!period) {
+    return (
+      <Page>
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('grades.noPeriods')}
+          text={t('grades.noPeriodsHint')}
+        >
+          <SyncNowButton />
+        </EmptyState>
+      </Page>
+    );
+  }
+  if (!plan) return <Spinner />;
+  return (
+    <AssessmentList classroom={classroom} period={period} plan={plan} today={today} onPeriod={setPeriodId} />
+  );
+}

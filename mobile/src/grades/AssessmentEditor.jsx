@@ -1,0 +1,105 @@
+// Plans an assessment, or changes one.
+import { shapeProblem } from '@caderneta/core';
+import { useRef, useState } from 'react';
+import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
+import { useDraft } from '../data/useDraft.js';
+import { problemText } from '../i18n/problemText.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { goBack } from '../links.js';
+import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
+import { SkillsField } from '../skills/SkillsField.jsx';
+import { Button } from '../ui/Button.jsx';
+import { layout } from '../ui/layout.js';
+import { Footer, Page } from '../ui/Screen.jsx';
+import { Text } from '../ui/Text.jsx';
+import { useToast } from '../ui/Toast.jsx';
+import { AssessmentFields } from './AssessmentFields.jsx';
+import { editOf, formProblems } from './assessmentForm.js';
+import { backToAssessments } from './AssessmentGone.jsx';
+import { DeleteDialog } from './DeleteDialog.jsx';
+import { FormNotice } from './FormNotice.jsx';
+import { useGradesSave } from './useGradesSave.js';
+
+/** `entry` is the assessment as it stands now, or null for a new one. */
+export function AssessmentEditor({ classroom, opening, entry }) {
+  const texts = useTexts();
+  const { t } = texts;
+  const toast = useToast();
+  const page = useRef(null);
+  const draft = useDraft(opening.name, opening.saved, opening.restored);
+  const saveGrades = useGradesSave(classroom, draft);
+  const [tried, setTried] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+
+  const { form } = draft;
+  const { periodId: lock, ...problems } = formProblems(classroom, form);
+  // A choice is judged at once; what she types, only after she has tried to save it.
+  const shown = tried ? problems : { date: problems.date, instrument: problems.instrument };
+  const change = (fields) => draft.change((latest) => ({ ...latest, ...fields }));
+
+  function save() {
+    setTried(true);
+    const malformed = shapeProblem(editOf(classroom, form));
+    if (Object.keys(problems).length > 0) page.current.scrollTo({ y: 0 });
+    else if (malformed) toast(problemText(texts, malformed));
+    else {
+      saveGrades(
+        () => ({ edits: [editOf(classroom, form)], settleConflicts: form.conflictIds }),
+        (_, reopened) => {
+          toast(reopened ?? t('grades.form.saved'));
+          goBack();
+        },
+      );
+    }
+  }
+
+  return (
+    <>
+      <Page ref={page}>
+        {entry && <RejectionNotice entries={[entry]} />}
+        <FormNotice lock={lock} fromCopy={Boolean(form.conflictIds)} />
+        <RestoredDraftNotice draft={draft} outdated={opening.outdated} />
+        <AssessmentFields
+          classroom={classroom}
+          form={form}
+          problems={lock ? {} : shown}
+          readOnly={Boolean(lock)}
+          onChange={change}
+        />
+        <SkillsField
+          classroom={classroom}
+          codes={form.skills}
+          readOnly={Boolean(lock)}
+          onChange={(skills) => change({ skills })}
+        />
+        {entry?.data && !lock && (
+          <Button
+            look="outline"
+            color="bad"
+            icon="delete-outline"
+            label={t('grades.delete')}
+            onPress={() => setDeleting(true)}
+          />
+        )}
+      </Page>
+      {!lock && (
+        <Footer>
+          <StorageNotice draft={draft} />
+          <Text kind="small" style={layout.half}>
+            {draft.status === 'kept' ? t('common.draft.kept') : ''}
+          </Text>
+          <Button label={t('common.save')} onPress={save} style={layout.half} />
+        </Footer>
+      )}
+      {deleting && entry.data && (
+        <DeleteDialog
+          classroom={classroom}
+          entry={{ ...entry, basedOn: form.basedOn }}
+          conflictIds={form.conflictIds}
+          onDeleted={() => backToAssessments(classroom.id)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </>
+  );
+}

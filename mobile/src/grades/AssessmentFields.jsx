@@ -1,0 +1,116 @@
+// The fields of an assessment, each with its error under it.
+import { LIMITS, maxLengthFor, periodById, textLength } from '@caderneta/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
+import { capitalised, DASH } from '../i18n/format.js';
+import { problemText } from '../i18n/problemText.js';
+import { useTexts } from '../i18n/useTexts.js';
+import { colors, space } from '../theme.js';
+import { Button } from '../ui/Button.jsx';
+import { Labelled, TextField } from '../ui/Field.jsx';
+import { Select } from '../ui/Select.jsx';
+
+const limited = (value, limit) => ({
+  value,
+  corner: `${textLength(value)}/${limit}`,
+  maxLength: maxLengthFor(value, limit),
+});
+
+/** `onChange` takes the fields that changed. */
+export function AssessmentFields({ classroom, form, problems, readOnly, onChange }) {
+  const texts = useTexts();
+  const { t } = texts;
+  const { rule } = classroom;
+  const errorOf = (field) => problems[field] && problemText(texts, problems[field]);
+  const field = (name) => ({
+    label: t(`grades.form.${name}`),
+    value: form[name],
+    error: errorOf(name),
+    readOnly,
+    onChangeText: (text) => onChange({ [name]: text }),
+  });
+  return (
+    <>
+      <TextField
+        {...field('title')}
+        {...limited(form.title, LIMITS.titleLength)}
+        placeholder={t('grades.form.titlePlaceholder')}
+        autoFocus={!readOnly && !form.title}
+      />
+      <DateField
+        classroom={classroom}
+        form={form}
+        error={errorOf('date')}
+        readOnly={readOnly}
+        onChange={onChange}
+      />
+      <View style={styles.pair}>
+        {readOnly || rule.instruments.length === 0 ? (
+          <TextField {...field('instrument')} maxLength={LIMITS.titleLength} style={styles.instrument} />
+        ) : (
+          <Labelled
+            label={t('grades.form.instrument')}
+            error={errorOf('instrument')}
+            style={styles.instrument}
+          >
+            <Select
+              label={t('grades.form.instrument')}
+              value={form.instrument}
+              // One that the rule has since lost stays an option, or the picker would swap it unasked.
+              options={[...new Set([...rule.instruments, form.instrument])].map((value) => ({
+                value,
+                label: value || DASH,
+              }))}
+              onChange={(instrument) => onChange({ instrument })}
+            />
+          </Labelled>
+        )}
+        {rule.weighted && (
+          <TextField {...field('weight')} inputMode="decimal" selectTextOnFocus style={styles.weight} />
+        )}
+      </View>
+      <TextField {...field('description')} {...limited(form.description, LIMITS.textLength)} multiline />
+    </>
+  );
+}
+
+function DateField({ classroom, form, error, readOnly, onChange }) {
+  const { t, format } = useTexts();
+  const [picking, setPicking] = useState(false);
+  const period = periodById(classroom, form.periodId);
+  const range =
+    period && t('common.range', { from: format.day(period.startDate), to: format.day(period.endDate) });
+  return (
+    <Labelled label={t('common.date')} error={error} hint={period && `${period.name}: ${range}`}>
+      <Button
+        look="outline"
+        icon="calendar"
+        label={capitalised(format.longDay(form.date))}
+        aria-label={`${t('common.date')}: ${format.longDay(form.date)}`}
+        disabled={readOnly}
+        onPress={() => setPicking(true)}
+        style={[styles.date, readOnly && styles.fixed, error && styles.wrong]}
+      />
+      {picking && (
+        <SchoolDayDialog
+          title={t('grades.form.pickDate')}
+          classroom={classroom}
+          date={form.date}
+          onPick={(date) => onChange({ date })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  instrument: { flexGrow: 3, flexBasis: 170 },
+  weight: { flexGrow: 1, flexBasis: 100 },
+  date: { justifyContent: 'flex-start' },
+  // A disabled button fades, and this one holds a fact that she still needs to read.
+  fixed: { opacity: 1 },
+  wrong: { borderWidth: 2, borderColor: colors.bad },
+});
