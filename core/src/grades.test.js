@@ -1,7 +1,15 @@
 // Grades and weights as they are typed.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decimalsToShow, gradeDecimals, gradeFits, isBelowPass, parseGrade, parseWeight } from './grades.js';
+import {
+  beginsGrade,
+  decimalsToShow,
+  gradeDecimals,
+  gradeFits,
+  isBelowPass,
+  parseGrade,
+  parseWeight,
+} from './grades.js';
 import { describeProblem } from './problems.js';
 
 const tenths = { min: 0, max: 10, step: 0.1 };
@@ -95,4 +103,29 @@ test('the pass mark itself passes, and a blank is not below it', () => {
     [true, true, false, false],
   );
   assert.equal(isBelowPass(tenths, 0), false);
+});
+
+test('every beginning of a valid grade may still become one', () => {
+  const scales = [
+    halves,
+    { ...tenths, step: 0.25 },
+    { min: 0, max: 100, step: 5 },
+    { min: 20, max: 100, step: 1 },
+    { min: -2, max: 2, step: 0.5 },
+  ];
+  for (const rule of scales) {
+    for (let grade = rule.min; grade <= rule.max; grade += rule.step) {
+      const text = grade.toFixed(2).replace('.', ',');
+      for (let end = 0; end <= text.length; end += 1) assert.ok(beginsGrade(rule, text.slice(0, end)), text);
+    }
+  }
+  assert.ok(beginsGrade(halves, ','));
+});
+
+test('what no further digit can mend is an error at once', () => {
+  for (const text of ['7,3', '7,51', '10,5', '11', '75', '7,,', '-', '1e', 'sete']) {
+    assert.equal(beginsGrade(halves, text), false, text);
+  }
+  assert.equal(beginsGrade({ min: 0, max: 100, step: 5 }, '73'), false);
+  assert.equal(beginsGrade({ min: 1, max: 5, step: 1 }, '0,'), false);
 });

@@ -1,5 +1,5 @@
 // Plans an assessment, or changes one.
-import { shapeProblem } from '@caderneta/core';
+import { sameJson, shapeProblem } from '@caderneta/core';
 import { useRef, useState } from 'react';
 import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
 import { useDraft } from '../data/useDraft.js';
@@ -39,12 +39,14 @@ export function AssessmentEditor({ classroom, opening, entry }) {
 
   function save() {
     setTried(true);
-    const malformed = shapeProblem(editOf(classroom, form));
+    const edit = editOf(classroom, form);
+    const malformed = shapeProblem(edit);
+    const unchanged = sameJson(edit.data, form.saved) && !entry?.rejection;
     if (Object.keys(problems).length > 0) page.current.scrollTo({ y: 0 });
     else if (malformed) toast(problemText(texts, malformed));
     else {
       saveGrades(
-        () => ({ edits: [editOf(classroom, form)], settleConflicts: form.conflictIds }),
+        () => ({ edits: unchanged ? [] : [edit], settleConflicts: form.conflictIds }),
         (_, reopened) => {
           toast(reopened ?? t('grades.form.saved'));
           goBack();

@@ -5,6 +5,7 @@ import { PeriodTabs } from '../classes/PeriodTabs.jsx';
 import { formulaText } from '../classes/wording.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
+import { AttentionNotice } from '../outbox/AttentionNotice.jsx';
 import { SyncNotice } from '../outbox/SyncNotice.jsx';
 import { Button } from '../ui/Button.jsx';
 import { CardList, RowCard } from '../ui/Card.jsx';
@@ -50,6 +51,7 @@ export function AssessmentList({ classroom, period, plan, today, onPeriod }) {
         header={
           <>
             <SyncNotice />
+            <AttentionNotice classId={classroom.id} />
             <PeriodTabs classroom={classroom} value={periodId} onChange={onPeriod} />
             <FormNotice lock={closedProblem(period)} />
             <Heading

@@ -84,7 +84,7 @@ function Menu({ onAsk }) {
 
 function Foot() {
   const { t } = useTexts();
-  const { sheet, draft, lock, tally, toFix, chain, save } = use(ResultsContext);
+  const { sheet, draft, lock, tally, news, toFix, chain, save } = use(ResultsContext);
   if (lock) return null;
   const kept = draft.status === 'kept';
   return (
@@ -92,7 +92,7 @@ function Foot() {
       <StorageNotice draft={draft} />
       {toFix > 0 && (
         <Text kind="label" color="bad" role="alert" aria-live="polite" style={styles.wide}>
-          {t('grades.toFix', { count: toFix })}
+          {[news, t('grades.toFix', { count: toFix })].filter(Boolean).join(' ')}
         </Text>
       )}
       <Text kind="small" maxFontSizeMultiplier={1.2} style={styles.status}>

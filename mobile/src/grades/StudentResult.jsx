@@ -59,6 +59,7 @@ export function StudentResult({ student, onStudent }) {
       students={students.filter((each) => each.id === student.id || isEnrolledOn(each, assessment.date))}
       student={student}
       text={shownText(cell)}
+      placeholder={cell.exempt ? t('common.exempt') : undefined}
       readOnly={Boolean(lock) || !enrolled || cell.exempt}
       notice={<StorageNotice draft={draft} />}
       onChange={(text) => type(student.id, text)}

@@ -14,7 +14,7 @@ import { TextHistory } from './TextHistory.jsx';
 /**
  * Render it only while it is open. `students` are those that she can step through, and `subject` is the
  * assessment or period written about, as `{ id, title, date }`. Every keystroke goes to `onChange(text)`, so
- * closing loses nothing. `notice` goes in the footer, and children under the text.
+ * closing loses nothing. `notice` goes in the footer, and children at the end of the page.
  */
 export function TextEditor({
   classroom,
@@ -22,6 +22,7 @@ export function TextEditor({
   students,
   student,
   text,
+  placeholder,
   readOnly,
   notice,
   onChange,
@@ -64,9 +65,11 @@ export function TextEditor({
               readOnly={readOnly}
               autoFocus={toWrite}
               multiline
+              // With a scroll of its own, iOS lets the line being typed slip under the keyboard.
+              scrollEnabled={false}
+              placeholder={placeholder}
               inputStyle={styles.text}
             />
-            {children}
             <TextHistory
               classroom={classroom}
               studentId={student.id}
@@ -74,6 +77,7 @@ export function TextEditor({
               exceptId={subject.id}
               onUse={toWrite ? onChange : undefined}
             />
+            {children}
           </Page>
           <Footer>
             {notice}

@@ -32,7 +32,7 @@ export function useResults({ classroom, entry, opening, entries }) {
   const { sheet, saved, restored, outdated } = useSheet(classroom, assessment, opening);
   const draft = useDraft(opening.name, saved, restored);
   const saveGrades = useGradesSave(classroom, draft);
-  const [leftOut, setLeftOut] = useState([]);
+  const [lastSave, setLastSave] = useState({ news: null, toFix: [] });
   const { form, change } = draft;
 
   const lock = assessmentProblems(classroom, assessment).periodId;
@@ -59,10 +59,15 @@ export function useResults({ classroom, entry, opening, entries }) {
     saveGrades(
       (latest) => savePlan(sheet, latest, entries),
       ({ count, toFix }, reopened) => {
-        toast(count > 0 ? (reopened ?? t('grades.saved', { count })) : null);
-        if (toFix.length === 0) return leave();
-        setLeftOut(toFix);
-        return chain.focus(students.find(({ id }) => toFix.includes(id)).id);
+        const news = count > 0 ? (reopened ?? t('grades.saved', { count })) : null;
+        if (toFix.length === 0) {
+          toast(news);
+          leave();
+        } else {
+          toast(null);
+          setLastSave({ news, toFix });
+          chain.focus(students.find(({ id }) => toFix.includes(id)).id);
+        }
       },
     );
 
@@ -80,7 +85,8 @@ export function useResults({ classroom, entry, opening, entries }) {
     lock,
     tally,
     chain,
-    toFix: leftOut.filter((id) => outcomeOf(sheet, id, cellOf(sheet, form, id)).problem).length,
+    news: lastSave.news,
+    toFix: lastSave.toFix.filter((id) => outcomeOf(sheet, id, cellOf(sheet, form, id)).problem).length,
     type: (studentId, text) => set([studentId], { text, exempt: false }),
     setExempt: (studentId, exempt) => set([studentId], { exempt }),
     fill: (text) => setUndoably(tally.blanks, text, 'grades.fill.done'),

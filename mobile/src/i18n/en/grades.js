@@ -73,8 +73,8 @@ export const grades = {
   },
   saved_one: '{{count}} result saved.',
   saved_other: '{{count}} results saved.',
-  toFix_one: '{{count}} result needs fixing and was not saved.',
-  toFix_other: '{{count}} results need fixing and were not saved.',
+  toFix_one: '{{count}} result still needs fixing.',
+  toFix_other: '{{count}} results still need fixing.',
   markComplete: 'Mark period results complete',
   editor: {
     label: 'Descriptive text',

@@ -73,8 +73,8 @@ export const grades = {
   },
   saved_one: '{{count}} resultado salvo.',
   saved_other: '{{count}} resultados salvos.',
-  toFix_one: 'Falta corrigir {{count}} resultado, que não foi salvo.',
-  toFix_other: 'Falta corrigir {{count}} resultados, que não foram salvos.',
+  toFix_one: 'Falta corrigir {{count}} resultado.',
+  toFix_other: 'Falta corrigir {{count}} resultados.',
   markComplete: 'Concluir resultados do período',
   editor: {
     label: 'Parecer descritivo',
