@@ -1,14 +1,13 @@
 // The top of To do: records that will not reach the school system unless she acts, whatever their period.
 import { ConflictList } from '../outbox/ConflictList.jsx';
-import { useConflictGroups, useUnsentGroups } from '../outbox/reads.js';
+import { useUnsent } from '../outbox/reads.js';
 import { sectionOf, UnsentSection } from '../outbox/UnsentSection.jsx';
 import { Spinner } from '../ui/States.jsx';
 
 /** Its children follow it, and wait for it, so that they are not pushed down under her thumb. */
 export function Setbacks({ classId, children }) {
-  const groups = useUnsentGroups();
-  const conflicts = useConflictGroups();
-  if (!groups || !conflicts) return <Spinner />;
+  const { groups, conflicts } = useUnsent();
+  if (!groups) return <Spinner />;
   const isAsked = (group) => !classId || group.classId === classId;
   return (
     <>

@@ -27,11 +27,6 @@ const ICONS = {
   content: 'pencil-outline',
 };
 
-const lessonLink =
-  (page) =>
-  ({ classId, date, slots }) =>
-    classLink(classId, page, { date, slots: slots.join(',') });
-
 const LINKS = {
   unsent: () => '/unsent',
   period: ({ classId, key }) => classLink(classId, 'period-results', { periodId: key }),
@@ -39,9 +34,9 @@ const LINKS = {
     obstacle
       ? { pathname: '/to-do/draft', params: { classId, form, draft: key } }
       : classLink(classId, page, params),
-  rollCall: lessonLink('roll-call'),
+  rollCall: ({ classId, date, slots }) => classLink(classId, 'roll-call', { date, slots: slots.join(',') }),
   grades: ({ classId, key }) => classLink(classId, 'assessments/[assessmentId]', { assessmentId: key }),
-  content: lessonLink('content'),
+  content: ({ classId, date }) => classLink(classId, 'content', { date }),
 };
 
 /** With `classId`, every item is that class's. */

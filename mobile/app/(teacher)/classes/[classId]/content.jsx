@@ -11,13 +11,17 @@ import { Spinner } from '../../../../src/ui/States.jsx';
 export default function Content() {
   const { t } = useTexts();
   const classroom = useRouteClassroom();
-  const { classId, date } = useLocalSearchParams();
-  const opening = useReadOnce([classId, date], (store) =>
-    readContentOpening(store, classId, isDate(date) ? date : localDate()),
-  );
   return (
     <ClassScreen classroom={classroom} title={t('attendance.content')}>
-      {opening ? <ContentForm classroom={classroom} opening={opening} /> : <Spinner />}
+      <Chosen classroom={classroom} />
     </ClassScreen>
   );
+}
+
+function Chosen({ classroom }) {
+  const { date } = useLocalSearchParams();
+  const opening = useReadOnce([classroom.id, date], (store) =>
+    readContentOpening(store, classroom, isDate(date) ? date : localDate()),
+  );
+  return opening ? <ContentForm classroom={classroom} opening={opening} /> : <Spinner />;
 }
