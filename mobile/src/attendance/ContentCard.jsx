@@ -11,6 +11,9 @@ import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useToast } from '../ui/Toast.jsx';
 
+// Under a short text the counter would only push the students down.
+const COUNTER_FROM = 200;
+
 /** `slot` is the lesson's first. `onChange` takes what changed of `{ content, skills }`. */
 export function ContentCard({ classroom, date, slot, content, skills, readOnly, onChange }) {
   const { t } = useTexts();
@@ -69,7 +72,7 @@ export function ContentCard({ classroom, date, slot, content, skills, readOnly, 
           onBlur={() => setWriting(false)}
           style={styles.field}
         />
-        {(content !== '' || writing) && (
+        {content.length >= COUNTER_FROM && (
           <Text kind="small" style={styles.counter}>{`${textLength(content)}/${LIMITS.textLength}`}</Text>
         )}
       </Pressable>

@@ -47,7 +47,7 @@ export async function readSuggestions(store, classroom, { date, slot }) {
     ...last.map((lesson) => suggestionOf(classroom, classroom, lesson)),
     ...around.flat().sort((a, b) => distance(a) - distance(b)),
   ];
-  return groupsOf(all, ({ content, skills }) => [content, skills])
+  return groupsOf(all, ({ content }) => content)
     .map(([first]) => first)
     .slice(0, MAX_SUGGESTIONS);
 }

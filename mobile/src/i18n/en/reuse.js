@@ -20,7 +20,7 @@ export const reuse = {
     others: 'Other classes',
     partial: "This class's history is still arriving. Sync before copying.",
     adjust: 'Opens the date, instrument and weight of this copy',
-    state: { fits: 'Ready to copy', misfit: 'Needs a change', skipped: 'Will not be copied' },
+    state: { misfit: 'Needs a change', skipped: 'Will not be copied' },
     twin: 'The class already has “{{title}}”, on {{date}}.',
     noLesson: 'The class has no lesson on this day.',
     moveTo: 'Move to {{date}}',

@@ -20,7 +20,7 @@ export const reuse = {
     others: 'Outras turmas',
     partial: 'O histórico desta turma ainda está chegando. Sincronize antes de copiar.',
     adjust: 'Abre a data, o instrumento e o peso desta cópia',
-    state: { fits: 'Pronta para copiar', misfit: 'Precisa de ajuste', skipped: 'Não será copiada' },
+    state: { misfit: 'Precisa de ajuste', skipped: 'Não será copiada' },
     twin: 'A turma já tem “{{title}}”, em {{date}}.',
     noLesson: 'A turma não tem aula neste dia.',
     moveTo: 'Passar para {{date}}',

@@ -1,0 +1,50 @@
+// Copies to other classes. Params: `assessmentId` for one assessment, or `periodId` for that period's plan.
+import { assessmentsOf, periodById } from '@caderneta/core';
+import { useLocalSearchParams } from 'expo-router';
+import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
+import { bySchoolAndName } from '../../../../../src/classes/wording.js';
+import { useClasses, useEntries } from '../../../../../src/data/reads.js';
+import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { CopyForm } from '../../../../../src/reuse/CopyForm.jsx';
+import { Page } from '../../../../../src/ui/Screen.jsx';
+import { EmptyState, Spinner } from '../../../../../src/ui/States.jsx';
+
+export default function CopyAssessments() {
+  const { t } = useTexts();
+  const classroom = useRouteClassroom();
+  const { assessmentId, periodId } = useLocalSearchParams();
+  return (
+    <ClassScreen
+      classroom={classroom}
+      title={t(assessmentId ? 'reuse.copy.title' : 'reuse.copy.planTitle')}
+      needsHistory={!assessmentId}
+    >
+      <Chosen classroom={classroom} assessmentId={assessmentId} periodId={periodId} />
+    </ClassScreen>
+  );
+}
+
+function Chosen({ classroom, assessmentId, periodId }) {
+  const { t } = useTexts();
+  const classes = useClasses();
+  const entries = useEntries(classroom.id, 'assessment');
+  if (!classes || !entries) return <Spinner />;
+
+  const all = entries.map(({ data }) => data);
+  const period = assessmentId ? null : periodById(classroom, periodId);
+  const assessments = period ? assessmentsOf(period.id, all) : all.filter(({ id }) => id === assessmentId);
+  const others = classes.filter(({ id }) => id !== classroom.id).sort(bySchoolAndName);
+  if (assessments.length > 0 && others.length > 0)
+    return <CopyForm source={{ classroom, period, assessments, all }} others={others} />;
+
+  const lacking = assessments.length === 0 ? 'nothing' : 'noClasses';
+  return (
+    <Page>
+      <EmptyState
+        icon="content-copy"
+        title={t(`reuse.copy.${lacking}`)}
+        text={t(`reuse.copy.${lacking}Hint`)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+// The copies of some assessments for other classes: what each would be, what stops it, and saving them all.
+import { copyOf, copyProblems, parseWeight, twinOf } from '@caderneta/core';
+import { v5 as uuidV5 } from 'uuid';
+import { anySetAside, saveEdits } from '../db/edits.js';
+import { groupsOf } from '../db/identity.js';
+import { readEntries } from '../db/records.js';
+import { readClassroom } from '../db/reference.js';
+import { loadReopening } from '../periods/reopening.js';
+
+const COPY_NAMESPACE = 'b3a7e0d4-51c9-4f6a-8d12-7c40e95f2a68';
+
+// Derived, so that a renamed copy is still recognised, and two phones that both copy make one record.
+const copyIdOf = (assessment, target) => uuidV5(JSON.stringify([assessment.id, target.id]), COPY_NAMESPACE);
+
+/** The classrooms of these ids, each with its assessments' `entries`, deleted ones included. */
+export async function readTargets(store, classIds) {
+  const targets = await Promise.all(
+    classIds.map(async (classId) => {
+      const [classroom, entries] = await Promise.all([
+        readClassroom(store, classId),
+        readEntries(store, classId, 'assessment'),
+      ]);
+      return classroom && { ...classroom, entries };
+    }),
+  );
+  return targets.filter(Boolean);
+}
+
+/**
+ * One `{ id, target, data, basedOn, problems, twin, state }` for each assessment in each target; `state` is
+ * fits, misfit or skipped. `source` is `{ classroom, assessments, all }`: those to copy, and all of the class's.
+ * `mends[id]` is what she chose for one copy: `date`, `instrument`, `weight` as typed, `skip`, or `againAs`,
+ * the fresh id of a copy that she wants beside its twin.
+ */
+export function planCopies({ classroom, assessments, all }, targets, mends) {
+  return targets.flatMap((target) => {
+    // A copy repeats its own original, and no other assessment that has the same title.
+    const copyIds = new Set(target.entries.length > 0 ? all.map((each) => copyIdOf(each, target)) : []);
+    const own = target.entries.flatMap(({ key, data }) => (data && !copyIds.has(key) ? data : []));
+
+    return assessments.map((assessment) => {
+      const id = copyIdOf(assessment, target);
+      const { skip, againAs, weight: typed, ...changes } = mends[id] ?? {};
+      const weight = typed === undefined ? null : parseWeight(typed);
+      const data = copyOf(assessment, classroom, target, {
+        ...changes,
+        ...(weight && { weight: weight.value ?? null }),
+        id: againAs ?? id,
+      });
+      const problems = { ...copyProblems(target, data), ...(weight?.error && { weight: weight.error }) };
+      const earlier = target.entries.find(({ key }) => key === id);
+      const twin = earlier?.data ?? twinOf(data, own);
+      const basedOn = earlier && !againAs ? earlier.basedOn : [];
+      return {
+        id,
+        target,
+        data,
+        basedOn,
+        problems,
+        twin,
+        state: stateOf(problems, skip || (twin && !againAs)),
+      };
+    });
+  });
+}
+
+function stateOf(problems, skipped) {
+  if (skipped) return 'skipped';
+  return Object.keys(problems).length > 0 ? 'misfit' : 'fits';
+}
+
+export const targetsOf = (copies) => [...new Set(copies.map(({ target }) => target))];
+
+/** One transaction. Gives the names of the classes whose period results went back to draft with it. */
+export async function saveCopies(store, copies) {
+  const edits = [];
+  const reopenedIn = [];
+  for (const group of groupsOf(copies, ({ target }) => target.id)) {
+    const [{ target }] = group;
+    const added = group.map(({ data, basedOn }) => ({
+      classId: target.id,
+      kind: 'assessment',
+      key: data.id,
+      data,
+      basedOn,
+    }));
+    const reopened = (await loadReopening(store, target))(added);
+    if (reopened.length > 0) reopenedIn.push(target.name);
+    edits.push(...added, ...reopened);
+  }
+  return { reopenedIn, setAside: anySetAside(edits, await saveEdits(store, edits)) };
+}
