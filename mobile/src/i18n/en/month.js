@@ -1,1 +1,35 @@
-export const month = {};
+export const month = {
+  hint: 'Each tap changes a mark: A, J, P. In a blank lesson the others get P. Everyone came? Tap the date.',
+  toCome: "This month's lessons are still to come.",
+  noLessons: 'This class has no lessons this month.',
+  noStudents: 'This class has no students enrolled this month.',
+  tryAnother: 'Use the arrows to see another month.',
+  slot: 'L{{slot}}',
+  state: {
+    blank: 'no roll call',
+    recorded: 'recorded',
+    changed: 'not saved yet',
+    rejected: 'rejected',
+    future: 'still to come',
+    locked: 'read-only',
+    away: 'not enrolled on this date',
+  },
+  toSave_zero: 'Nothing to save',
+  toSave_one: '{{count}} lesson to save',
+  toSave_other: '{{count}} lessons to save',
+  blank_one: '{{count}} with no roll call',
+  blank_other: '{{count}} with no roll call',
+  saved_one: '{{count}} lesson saved.',
+  saved_other: '{{count}} lessons saved.',
+  revert: 'Go back to what was saved',
+  leaveBlank: 'Leave blank',
+  openRollCall: 'Open the roll call',
+  locked:
+    'The marks of {{days}} can no longer be saved: the period closed or the calendar changed. They stay in the draft.',
+  dropLocked: 'Discard those marks',
+  outdated:
+    'The roll call of {{days}} was changed elsewhere. If you save, the newer change stands, and your copy is kept to compare.',
+  takeNewer: 'Use the newer one',
+  unsavedIn: 'What you marked in {{month}} is not saved yet.',
+  goTo: 'Open {{month}}',
+};

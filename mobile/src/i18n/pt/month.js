@@ -1,1 +1,35 @@
-export const month = {};
+export const month = {
+  hint: 'Cada toque muda: F, J, P. Em aula em branco, os demais ganham P. Todos vieram? Toque na data.',
+  toCome: 'As aulas deste mês ainda não aconteceram.',
+  noLessons: 'Esta turma não tem aulas neste mês.',
+  noStudents: 'Esta turma não tem alunos matriculados neste mês.',
+  tryAnother: 'Use as setas para ver outro mês.',
+  slot: '{{slot}}ª',
+  state: {
+    blank: 'sem chamada',
+    recorded: 'chamada feita',
+    changed: 'a salvar',
+    rejected: 'recusada',
+    future: 'ainda não aconteceu',
+    locked: 'só leitura',
+    away: 'sem matrícula nesta data',
+  },
+  toSave_zero: 'Nada a salvar',
+  toSave_one: '{{count}} aula a salvar',
+  toSave_other: '{{count}} aulas a salvar',
+  blank_one: '{{count}} sem chamada',
+  blank_other: '{{count}} sem chamada',
+  saved_one: '{{count}} aula salva.',
+  saved_other: '{{count}} aulas salvas.',
+  revert: 'Voltar ao que estava salvo',
+  leaveBlank: 'Deixar em branco',
+  openRollCall: 'Abrir a chamada',
+  locked:
+    'As marcações de {{days}} não podem mais ser salvas: o período fechou ou o calendário mudou. Elas ficam no rascunho.',
+  dropLocked: 'Descartar essas marcações',
+  outdated:
+    'A chamada de {{days}} foi alterada em outro lugar. Se você salvar, vale a alteração mais nova, e a sua cópia fica guardada para comparar.',
+  takeNewer: 'Usar a mais nova',
+  unsavedIn: 'Falta salvar o que você marcou em {{month}}.',
+  goTo: 'Abrir {{month}}',
+};
