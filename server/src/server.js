@@ -1,5 +1,4 @@
 // Builds the server's parts, hands them to the app and the worker, and stops them in order.
-import { EventEmitter } from 'node:events';
 import { createApp } from './app.js';
 import { createBackground } from './background.js';
 import { migrate, openDatabase } from './database.js';
@@ -23,8 +22,8 @@ function createParts({ databaseUrl, schoolSystemUrl, schoolSystemKey, now = () =
     stopSignal: background.signal,
   });
   const references = createReferenceCopies({ db, school, background, timing });
-  const releases = new EventEmitter().setMaxListeners(0);
-  return { db, school, references, releases, background, logger, timing, now: () => new Date(now()) };
+  const ownLeases = new Map();
+  return { db, school, references, ownLeases, background, logger, timing, now: () => new Date(now()) };
 }
 
 export async function startServer({ port, trustedProxies, requestsPerWindow, ...options }) {

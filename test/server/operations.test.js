@@ -1,5 +1,6 @@
 // The server as an operator meets it: settings, starting, stopping and the commands.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
 import { createTestDatabase } from '../support/database.js';
 import { changeOf, send, signIn } from './support/client.js';
@@ -23,7 +24,7 @@ test('a missing or wrong setting stops the server with a message that names it',
   ];
   for (const [wrong, message] of cases) {
     const { child, ended } = runNode(['server/src/index.js'], { ...settings, ...wrong });
-    child.stdout.once('data', () => child.kill());
+    child.stdout.on('data', (lines) => lines.includes('listening') && child.kill());
     const { code, output } = await ended;
     assert.match(output, message);
     assert.equal(code, 1);
@@ -39,18 +40,21 @@ test('several instances start together on an empty database', async (t) => {
   for (const { url } of servers) assert.equal((await send(url, '/sync/reference', { token })).status, 200);
 });
 
-test('SIGTERM lets a request in flight finish, and then the process ends', async (t) => {
+test('SIGTERM to npm start lets a request in flight finish, and then the process ends', async (t) => {
   const stack = await stage(t);
   await stack.server.close();
-  const server = await startProcess(settingsOf(stack));
-  t.after(() => server.child.kill('SIGKILL'));
+  const server = await startProcess(settingsOf(stack), ['start', '--no-update-notifier'], 'npm');
+  let stopped = false;
+  t.after(() => stopped || process.kill(server.pid, 'SIGKILL'));
   const call = stack.school.hold({ call: 'verify' });
   const inFlight = signIn(server);
   await call.reached;
 
   const stopping = server.logged('stopping');
   server.child.kill('SIGTERM');
-  await stopping;
+  // A shell between npm and the server would swallow the signal, and npm would end alone.
+  assert.equal((await Promise.race([stopping, once(server.child, 'exit')])).msg, 'stopping');
+  stopped = true;
   call.release();
   assert.ok((await inFlight).token);
   assert.equal((await server.ended).code, 0);

@@ -1,27 +1,24 @@
 // The one way that changes reach the school system. Requests and the worker both call it.
 import { importOfficeEdits } from './import.js';
-import { releaseLease, takeLease, watchReleases } from './lease.js';
+import { releaseLease, takeLease, waitForLease } from './lease.js';
 import { planStep } from './plan.js';
 import { postpone, recordPlan, sendBatch } from './send.js';
 import { loadEvidence, refreshCopies, startTurn } from './turn.js';
 
 /**
  * Gives a turn to each of `order.classIds` that has one of `order.changeIds` to deliver, or whose copy is
- * too old. It waits for a class that someone else holds until `order.deadline`.
+ * too old. It waits for a class that someone else holds until `order.deadline`, and resolves to whether
+ * none was left waiting.
  */
 export async function deliver(parts, order) {
   let { classIds } = order;
-  do {
-    const watch = watchReleases(parts, classIds);
-    try {
-      const { busy, ...taken } = await takeLease(parts, { ...order, classIds });
-      if (taken.lease.classes.length > 0) await takeTurn(startTurn(parts, taken, order));
-      else if (busy.length > 0) await watch.wait(order.deadline);
-      classIds = busy;
-    } finally {
-      watch.stop();
-    }
-  } while (classIds.length > 0 && order.deadline.leftMs() > 0);
+  for (let tries = 0; ; tries += 1) {
+    const { busy, ...taken } = await takeLease(parts, { ...order, classIds });
+    if (taken.lease.classes.length > 0) await takeTurn(startTurn(parts, taken, order));
+    else if (busy.length > 0) await waitForLease(parts, busy, { deadline: order.deadline, tries });
+    if (busy.length === 0 || order.deadline.leftMs() < 1) return busy.length === 0;
+    classIds = busy;
+  }
 }
 
 async function takeTurn(turn) {

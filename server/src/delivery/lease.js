@@ -4,7 +4,7 @@ import { query } from '../database.js';
 import { waitAtMost } from '../deadline.js';
 import { queueOf } from './queue.js';
 
-const MIN_POLL_MS = 15;
+const FIRST_POLL_MS = 10;
 const MAX_POLL_MS = 500;
 
 /** A class needs its row before it can be leased. */
@@ -42,27 +42,30 @@ const RELEASE = `
   where id = any(:classIds) and lease_holder = :holder`;
 
 /** Leases the classes that need a turn. `busy` names those that need one and are someone else's for now. */
-export async function takeLease({ db, timing }, { classIds, changeIds, refresh, deadline }) {
+export async function takeLease({ db, timing, ownLeases }, { classIds, changeIds, refresh, deadline }) {
   const holder = randomUUID();
   const maxAgeMs = deadline.elapsedMs() + (refresh ? 0 : timing.cacheAgeMs);
   const wanted = { classIds, changeIds, maxAgeMs, holder, leaseMs: timing.leaseMs };
   const [{ classes, queue, busy }] = await query(db, TAKE, wanted);
-  return { lease: { holder, classes, released: false }, queue, busy };
+  const lease = { holder, classes, released: false };
+  lease.ended = new Promise((resolve) => (lease.end = resolve));
+  for (const { id } of classes) ownLeases.set(id, lease);
+  return { lease, queue, busy };
 }
 
-export async function releaseLease({ parts: { db, releases }, lease }) {
+export async function releaseLease({ parts: { db, ownLeases }, lease }) {
   const classIds = lease.classes.map(({ id }) => id);
-  if (!lease.released) await query(db, RELEASE, { classIds, holder: lease.holder });
-  for (const id of classIds) releases.emit(`class ${id}`);
+  try {
+    if (!lease.released) await query(db, RELEASE, { classIds, holder: lease.holder });
+  } finally {
+    for (const id of classIds) if (ownLeases.get(id) === lease) ownLeases.delete(id);
+    lease.end();
+  }
 }
 
-/** A release on this instance ends the wait at once. One on another is found by polling, ever more slowly. */
-export function watchReleases({ releases }, classIds) {
-  let wake;
-  const released = new Promise((resolve) => (wake = resolve));
-  for (const id of classIds) releases.on(`class ${id}`, wake);
-  return {
-    wait: (deadline) => waitAtMost(Math.min(MIN_POLL_MS + deadline.elapsedMs() / 4, MAX_POLL_MS), released),
-    stop: () => classIds.forEach((id) => releases.off(`class ${id}`, wake)),
-  };
+/** A lease held on this instance tells when it ends. One held on another is polled for, ever more slowly. */
+export function waitForLease({ ownLeases }, classIds, { deadline, tries }) {
+  const ends = classIds.map((id) => ownLeases.get(id)?.ended).filter(Boolean);
+  const pollMs = ends.length < classIds.length ? Math.min(FIRST_POLL_MS * 2 ** tries, MAX_POLL_MS) : Infinity;
+  return waitAtMost(Math.min(pollMs, deadline.leftMs()), Promise.race(ends));
 }

@@ -30,6 +30,6 @@ export async function syncRecords(parts, call, { changes: sent, cursors, refresh
 function deliverInTime(parts, { deadline, log }, { reference, changeIds, refresh }) {
   const { classIds } = reference.copy;
   const order = { classIds, changeIds, references: [reference], refresh, deadline, log };
-  const ended = parts.background.run(() => deliver(parts, order), log).then(() => true);
+  const ended = parts.background.run(() => deliver(parts, order), log);
   return waitAtMost(deadline.leftMs(), ended);
 }

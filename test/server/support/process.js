@@ -15,8 +15,8 @@ export const settingsOf = ({ databaseUrl, school }) => ({
 });
 
 /** `ended` resolves to `{ code, output }`. `logged(msg)` resolves to the next log line with that message. */
-export function runNode(args, settings) {
-  const child = spawn(process.execPath, args, { cwd: ROOT, env: { ...process.env, ...settings } });
+export function runNode(args, settings, command = process.execPath) {
+  const child = spawn(command, args, { cwd: ROOT, env: { ...process.env, ...settings } });
   const lines = createInterface(child.stdout);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
@@ -30,8 +30,8 @@ export function runNode(args, settings) {
   return { child, ended, logged };
 }
 
-export async function startProcess(settings, args = ['server/src/index.js']) {
-  const running = runNode(args, settings);
-  const { port } = await running.logged('listening');
-  return { ...running, url: `http://127.0.0.1:${port}` };
+export async function startProcess(settings, args = ['server/src/index.js'], command) {
+  const running = runNode(args, settings, command);
+  const { port, pid } = await running.logged('listening');
+  return { ...running, pid, url: `http://127.0.0.1:${port}` };
 }
