@@ -33,7 +33,7 @@ export function AttendanceCalendar({ profile: { days, today }, ...calendar }) {
     <MonthCalendar
       date={latest}
       from={days[0]?.date ?? today}
-      to={latest}
+      to={latest > today ? latest : today}
       describe={describe}
       legend={Object.entries(LOOKS).map(([kind, look]) => ({ ...look, label: t(`students.day.${kind}`) }))}
       {...calendar}

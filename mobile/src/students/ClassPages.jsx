@@ -25,18 +25,20 @@ const SHORTCUTS = Object.entries({
   skills: 'bullseye-arrow',
 });
 
-// Beyond this, a third of a narrow screen would break the longest word.
-const LARGE_TEXT = 1.15;
+// With less room than this for her size of text, the longest words would break, so there is a column less.
+const NARROWEST = 310;
 
 export function ClassPages({ classroom: { id, component } }) {
   const { t } = useTexts();
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > LARGE_TEXT ? styles.half : styles.third;
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < NARROWEST;
   const labelOf = (page) => t(page === 'rules' ? 'classes.rules' : `classes.pages.${page}`);
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, styles.pages]}>
       {TILES.map(([page, icon]) => (
-        <Tile key={page} icon={icon} label={labelOf(page)} onPress={() => openClass(id, page)} />
+        <View key={page} style={cramped ? styles.whole : layout.half}>
+          <Tile icon={icon} label={labelOf(page)} onPress={() => openClass(id, page)} />
+        </View>
       ))}
       <Card style={styles.shortcuts}>
         {SHORTCUTS.filter(([page]) => page !== 'skills' || component.skills.length > 0).map(
@@ -45,7 +47,11 @@ export function ClassPages({ classroom: { id, component } }) {
               key={page}
               role="button"
               onPress={() => openClass(id, page)}
-              style={({ pressed }) => [styles.shortcut, width, pressed && styles.pressed]}
+              style={({ pressed }) => [
+                styles.shortcut,
+                cramped ? styles.half : styles.third,
+                pressed && styles.pressed,
+              ]}
             >
               <Icon name={icon} size={20} />
               <Text kind="tag" maxFontSizeMultiplier={1.7} style={styles.label}>
@@ -60,6 +66,7 @@ export function ClassPages({ classroom: { id, component } }) {
 }
 
 const styles = StyleSheet.create({
+  pages: { alignItems: 'stretch' },
   shortcuts: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 0 },
   shortcut: {
     alignItems: 'center',
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
   },
   third: { width: '33.3%' },
   half: { width: '50%' },
+  whole: { width: '100%' },
   pressed: { backgroundColor: colors.navySoft },
   label: { textAlign: 'center' },
 });

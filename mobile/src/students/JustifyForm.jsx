@@ -31,16 +31,6 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
             text={t('students.justify.onlyRecorded')}
           />
         )}
-        {count > 0 && (
-          <>
-            <Heading>{t('students.justify.changes', { count })}</Heading>
-            <JustifyLessons
-              items={changes}
-              badge={{ tone: 'waiting', icon: 'arrow-right', label: t('students.day.justified') }}
-            />
-            <Text kind="small">{t('students.justify.onlyRecorded')}</Text>
-          </>
-        )}
         {blocked.length > 0 && (
           <>
             <Heading>{t('students.justify.blocked', { count: blocked.length })}</Heading>
@@ -49,6 +39,16 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
               badge={{ tone: 'bad', icon: 'lock-outline', label: t('students.day.absent') }}
             />
             <Text kind="small">{t('students.justify.toOffice')}</Text>
+          </>
+        )}
+        {count > 0 && (
+          <>
+            <Heading>{t('students.justify.changes', { count })}</Heading>
+            <JustifyLessons
+              items={changes}
+              badge={{ tone: 'waiting', icon: 'arrow-right', label: t('students.day.justified') }}
+            />
+            <Text kind="small">{t('students.justify.onlyRecorded')}</Text>
           </>
         )}
       </Page>

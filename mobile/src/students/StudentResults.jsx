@@ -10,14 +10,19 @@ import { briefValue, yearValueText } from '../periods/wording.js';
 import { passMarkText } from '../reports/wording.js';
 import { BarChart } from '../ui/BarChart.jsx';
 import { Card, RowCard } from '../ui/Card.jsx';
+import { Fact } from '../ui/Fact.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { forecastLines, resultDetail } from './wording.js';
 
+// Three trimesters' names fit under the chart; four bimesters' do not.
+const LETTERS_ACROSS = 36;
+
 export function StudentResults({ profile }) {
-  const { t } = useTexts();
+  const texts = useTexts();
+  const { t } = texts;
   const { classroom, periods, current, year } = profile;
   const [periodId, setPeriodId] = useState(null);
   const part = periods.find(({ period }) => period.id === periodId) ?? current;
@@ -30,6 +35,17 @@ export function StudentResults({ profile }) {
           <PeriodChart rule={classroom.rule} periods={periods} />
           {year.average !== null && <Forecast profile={profile} />}
         </Card>
+      )}
+      {classroom.rule.form === 'concept' && (
+        <RowCard>
+          {periods.map((each) => (
+            <Fact
+              key={each.period.id}
+              label={each.period.name}
+              value={yearValueText(texts, classroom.rule, each)}
+            />
+          ))}
+        </RowCard>
       )}
       {periods.length > 1 && (
         <PeriodTabs classroom={classroom} value={part.period.id} onChange={setPeriodId} />
@@ -45,9 +61,9 @@ export function StudentResults({ profile }) {
 
 function PeriodChart({ rule, periods }) {
   const texts = useTexts();
-  const bars = periods.map(({ period, value, standing }) => ({
-    // Four whole names do not fit side by side.
-    label: periods.length > 3 ? period.name.slice(0, 6) : period.name.slice(0, 12),
+  const namesFit = periods.every(({ period }) => period.name.length * periods.length <= LETTERS_ACROSS);
+  const bars = periods.map(({ period, value, standing }, index) => ({
+    label: namesFit ? period.name : texts.t('students.nthPeriod', { place: index + 1 }),
     spoken: period.name,
     value: Number.isFinite(value) ? value : null,
     text: briefValue(texts, rule, value),

@@ -1,14 +1,12 @@
 // The top of a student's page: enrolment, warnings, and attendance in the period and in the year.
-import { View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
 import { departureText } from '../periods/wording.js';
 import { Card } from '../ui/Card.jsx';
 import { Figure, Figures } from '../ui/Figure.jsx';
-import { Icon } from '../ui/Icon.jsx';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { Text } from '../ui/Text.jsx';
-import { WARNING_LOOKS, warningText } from './wording.js';
+import { WarningLines } from './WarningLines.jsx';
 
 export function StudentSummary({ profile: { classroom, student, today, warnings, current, attendance } }) {
   const texts = useTexts();
@@ -22,25 +20,14 @@ export function StudentSummary({ profile: { classroom, student, today, warnings,
           <Text kind="strong" role="heading" aria-level={2}>
             {t('students.attention.ofOne')}
           </Text>
-          {warnings.map((warning) => (
-            <View key={warning.kind} style={layout.line}>
-              <Icon
-                name={WARNING_LOOKS[warning.kind].icon}
-                color={WARNING_LOOKS[warning.kind].tone}
-                size={18}
-              />
-              <Text kind="label" color={WARNING_LOOKS[warning.kind].tone} style={layout.fill}>
-                {warningText(texts, classroom.rule, warning)}
-              </Text>
-            </View>
-          ))}
+          <WarningLines rule={classroom.rule} warnings={warnings} />
           <Text kind="small">{t('students.passOn')}</Text>
         </Card>
       )}
       <Figures>
         {current && (
           <Figure
-            label={t('students.attendanceIn', { period: current.period.name })}
+            label={t('students.attendanceInPeriod')}
             value={format.percent(current.attendance.percent)}
           />
         )}

@@ -59,7 +59,7 @@ function absencesSection({ t, format }, { days }) {
   };
 }
 
-function periodSection(texts, rule, part) {
+function periodSection(texts, { classroom: { rule }, today }, part) {
   const { t, format } = texts;
   const { period, standing } = part;
   const weighted = isComputed(rule) && rule.formula === 'weightedMean';
@@ -72,7 +72,10 @@ function periodSection(texts, rule, part) {
     ),
     exempt ? t('common.exempt') : briefValue(texts, rule, value),
   ];
-  const grades = standing.grades.filter(({ expected, exempt }) => expected || exempt).map(gradeRow);
+  // To a family, a dash beside a test that is still to come would read as a missed one.
+  const isListed = ({ assessment, value, exempt, expected }) =>
+    value !== null || exempt || (expected && assessment.date <= today);
+  const grades = standing.grades.filter(isListed).map(gradeRow);
   const result = [
     bold(t('periods.result')),
     resultDetail(texts, rule, standing),
@@ -96,12 +99,12 @@ export function sheetOf(texts, profile, choices) {
   const notes = profile.notes.filter(({ id }) => choices.noteIds.includes(id));
   const sections = [
     linesSection(
-      t('students.sheet.warnings'),
+      dotted(t('students.sheet.warnings'), profile.current?.period.name),
       warnings.map((warning) => warningText(texts, rule, warning)),
     ),
     attendanceSection(texts, profile),
     absencesSection(texts, profile),
-    ...graded.map((part) => periodSection(texts, rule, part)),
+    ...graded.map((part) => periodSection(texts, profile, part)),
     linesSection(t('students.forecast.title'), forecastLines(texts, profile)),
     {
       title: t('students.texts'),
@@ -123,7 +126,7 @@ export function sheetOf(texts, profile, choices) {
     names: [name, classroom.name, classroom.component.name],
     period: t('students.sheet.year'),
     legend: [
-      dotted(justifiedText(texts, rule), passMarkText(texts, rule)),
+      dotted(passMarkText(texts, rule), justifiedText(texts, rule)),
       `${t('students.sheet.scope')} ${t('periods.year.lastWord')}`,
     ],
     sections: sections.filter(({ rows }) => rows.length > 0),
