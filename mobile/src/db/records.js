@@ -9,13 +9,13 @@ export const ENTRY = `json_object(
   'remoteId', remote_id, 'updatedAt', updated_at)`;
 
 /**
- * A subquery of `key, data, updated_at` for the entries that meet a condition on class, kind and key. Use it where
+ * A subquery of `columns` for the entries that meet a condition on class, kind and key. Use it where
  * the condition names an outer query's columns: given those, the `entries` view reads every record of hers.
  */
-export const entriesWhere = (condition) => `(
-  SELECT key, data, updated_at FROM edits WHERE teacher_id = $teacher AND ${condition}
+export const entriesWhere = (condition, columns = 'key, data') => `(
+  SELECT ${columns} FROM edits WHERE teacher_id = $teacher AND ${condition}
   UNION ALL
-  SELECT key, data, updated_at FROM records record WHERE teacher_id = $teacher AND ${condition}
+  SELECT ${columns} FROM records record WHERE teacher_id = $teacher AND ${condition}
     AND NOT EXISTS (SELECT 1 FROM edits WHERE teacher_id = $teacher
       AND class_id = record.class_id AND kind = record.kind AND key = record.key))`;
 

@@ -21,7 +21,7 @@ const DAY = `
     'drafted', EXISTS (
       SELECT 1 FROM drafts WHERE ${OF_CLASS} AND form = '${ROLL_CALL}' AND body ->> 'date' = $date),
     'nextDate', (SELECT date FROM calendar_days
-      WHERE ${OF_CLASS} AND date > $date AND data ->> 'isSchoolDay' AND data ->> 'slots' ORDER BY date LIMIT 1)
+      WHERE ${OF_CLASS} AND date > $date AND slots > 0 ORDER BY date LIMIT 1)
   ) AS item
   FROM classes class WHERE teacher_id = $teacher ORDER BY position`;
 

@@ -7,36 +7,28 @@ const PERIODS = `period AS MATERIALIZED (
     value ->> 'startDate' AS first, min(value ->> 'endDate', date($today, '-1 day')) AS last
   FROM json_each($periods))`;
 
-/** `what`, an expression over `data`, for her edit of a record or else the one held; null if there is neither. */
-function ofEntry(classId, kind, key, what) {
-  const from = (table) => `(SELECT ${what} FROM ${table}
+/** A column of her edit of a record, or else of the one held; null if there is neither. */
+function ofEntry(classId, kind, key, column) {
+  const from = (table) => `(SELECT ${column} FROM ${table}
     WHERE teacher_id = $teacher AND class_id = ${classId} AND kind = '${kind}' AND key = ${key})`;
-  return `coalesce(${from('edits')}, ${from('records')})`;
+  // Left to itself, SQLite takes the primary key and then reads the whole record.
+  return `coalesce(${from('edits')}, ${from('records INDEXED BY record_outlines')})`;
 }
-
-const isFilled = (field) => `trim(coalesce(data ->> '${field}', ''), char(9, 10, 13, 32, 160)) <> ''`;
-
-const LESSON_LACKS = `CASE WHEN data = 'null' THEN 'record'
-  WHEN coalesce(data ->> 'marks', '{}') = '{}' THEN 'marks'
-  WHEN ${isFilled('content')} THEN 'nothing' ELSE 'content' END`;
 
 const LESSONS = `
   WITH RECURSIVE ${PERIODS},
   planned (class_id, date, slot) AS (
-    SELECT day.class_id, day.date, day.data ->> 'slots' FROM period CROSS JOIN calendar_days day
+    SELECT day.class_id, day.date, day.slots FROM period CROSS JOIN calendar_days day
     WHERE day.teacher_id = $teacher AND day.class_id = period.class_id
-      AND day.date BETWEEN period.first AND period.last AND day.data ->> 'slots' AND day.data ->> 'isSchoolDay'
+      AND day.date BETWEEN period.first AND period.last AND day.slots > 0
     UNION
     SELECT class_id, date, slot - 1 FROM planned WHERE slot > 1),
   judged AS MATERIALIZED (
     SELECT *, coalesce(
-      ${ofEntry('planned.class_id', 'lesson', `planned.date || '/' || planned.slot`, LESSON_LACKS)}, 'record') AS lacks
+      ${ofEntry('planned.class_id', 'lesson', `planned.date || '/' || planned.slot`, 'lacks')}, 'record') AS lacks
     FROM planned)
   SELECT json_object('classId', class_id, 'date', date, 'slot', slot, 'lacks', lacks) AS item
   FROM judged WHERE lacks <> 'nothing' ORDER BY date, slot`;
-
-const HAS_RESULT = `data ->> 'numeric' IS NOT NULL OR data ->> 'exempt' IS 1
-  OR ${isFilled('concept')} OR ${isFilled('text')}`;
 
 const ITS_ASSESSMENTS = `assessment AS MATERIALIZED (
   SELECT period.class_id, period.id AS period_id, value ->> 'id' AS id, value ->> 'date' AS date,
@@ -45,32 +37,33 @@ const ITS_ASSESSMENTS = `assessment AS MATERIALIZED (
   WHERE value ->> 'periodId' = period.id)`;
 
 /** The entries of `kind` whose key is the id of `owner`, an assessment or a period, a slash and a student's id. */
-const entriesUnder = (owner, kind) =>
+const entriesUnder = (owner, kind, columns) =>
   entriesWhere(
     `class_id = ${owner}.class_id AND kind = '${kind}' AND key > ${owner}.id || '/' AND key < ${owner}.id || '0'`,
+    columns,
   );
 
 /** As a JSON array, the students who have no such entry that passes `test`. */
 const studentsWithout = (owner, kind, test) => `json((
   SELECT json_group_array(json(data)) FROM (
     SELECT id FROM students WHERE teacher_id = $teacher AND class_id = ${owner}.class_id
-    EXCEPT SELECT substr(key, length(${owner}.id) + 2) FROM ${entriesUnder(owner, kind)} WHERE ${test}
+    EXCEPT SELECT substr(key, length(${owner}.id) + 2) FROM ${entriesUnder(owner, kind, `key, ${test} AS passes`)} WHERE passes
   ) CROSS JOIN students USING (id) WHERE teacher_id = $teacher AND class_id = ${owner}.class_id))`;
 
 const ASSESSMENTS = `
   WITH ${PERIODS}, ${ITS_ASSESSMENTS}
   SELECT json_object('classId', class_id, 'id', id, 'title', title, 'date', date,
-    'ungraded', ${studentsWithout('assessment', 'result', HAS_RESULT)}) AS item
+    'ungraded', ${studentsWithout('assessment', 'result', `lacks = 'nothing'`)}) AS item
   FROM assessment WHERE date < $today`;
 
 const SUBMISSIONS = `
   WITH ${PERIODS}, ${ITS_ASSESSMENTS}
   SELECT json_object('classId', class_id, 'id', id,
     'unsubmitted', ${studentsWithout('period', 'periodResult', `data ->> 'state' = 'submitted'`)},
-    'regraded', (SELECT min(updated_at) FROM ${entriesUnder('period', 'periodResult')}) < (
+    'regraded', (SELECT min(updated_at) FROM ${entriesUnder('period', 'periodResult', 'updated_at')}) < (
       SELECT max(max(
         ${ofEntry('assessment.class_id', 'assessment', 'assessment.id', 'updated_at')},
-        (SELECT coalesce(max(updated_at), '') FROM ${entriesUnder('assessment', 'result')})))
+        (SELECT coalesce(max(updated_at), '') FROM ${entriesUnder('assessment', 'result', 'updated_at')})))
       FROM assessment WHERE class_id = period.class_id AND period_id = period.id)) AS item
   FROM period`;
 

@@ -8,11 +8,22 @@ const sharedEntity = (table) => `
     PRIMARY KEY (teacher_id, id)
   ) WITHOUT ROWID;`;
 
-const classEntity = (table, id) => `
+const classEntity = (table) => `
   CREATE TABLE ${table} (
-    ${OWNER}, class_id TEXT NOT NULL, ${id} TEXT NOT NULL, data TEXT NOT NULL,
-    PRIMARY KEY (teacher_id, class_id, ${id})
+    ${OWNER}, class_id TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL,
+    PRIMARY KEY (teacher_id, class_id, id)
   ) WITHOUT ROWID;`;
+
+const isFilled = (field) => `trim(coalesce(data ->> '${field}', ''), char(9, 10, 13, 32, 160)) <> ''`;
+
+// What a record leaves to be done. It is indexed, so that To do need not read a year's lessons and grades.
+const LACKS = `lacks TEXT GENERATED ALWAYS AS (CASE
+    WHEN data = 'null' THEN 'record'
+    WHEN kind = 'lesson' AND coalesce(data ->> 'marks', '{}') = '{}' THEN 'marks'
+    WHEN kind = 'lesson' AND NOT ${isFilled('content')} THEN 'content'
+    WHEN kind = 'result' AND data ->> 'numeric' IS NULL AND data ->> 'exempt' IS NOT 1
+      AND NOT ${isFilled('concept')} AND NOT ${isFilled('text')} THEN 'grade'
+    ELSE 'nothing' END) STORED`;
 
 const SYNC_COLUMNS = `sync_state, remote_id, updated_at, rejection ->> 'reason' AS reject_reason`;
 
@@ -25,9 +36,15 @@ export const initial = `
   ) WITHOUT ROWID;
 
   ${['schools', 'components', 'rules', 'classes'].map(sharedEntity).join('')}
-  ${classEntity('students', 'id')}
-  ${classEntity('periods', 'id')}
-  ${classEntity('calendar_days', 'date')}
+  ${classEntity('students')}
+  ${classEntity('periods')}
+
+  CREATE TABLE calendar_days (
+    ${OWNER}, class_id TEXT NOT NULL, date TEXT NOT NULL, data TEXT NOT NULL,
+    slots INTEGER GENERATED ALWAYS AS (iif(data ->> 'isSchoolDay', data ->> 'slots', 0)) STORED,
+    PRIMARY KEY (teacher_id, class_id, date)
+  ) WITHOUT ROWID;
+  CREATE INDEX lesson_days ON calendar_days (teacher_id, class_id, date, slots) WHERE slots > 0;
 
   CREATE TABLE former_classes (${OWNER}, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (teacher_id, id));
 
@@ -35,9 +52,10 @@ export const initial = `
     ${OWNER}, class_id TEXT NOT NULL, kind TEXT NOT NULL, key TEXT NOT NULL, lesson_id TEXT,
     rev TEXT NOT NULL, remote_id TEXT, updated_at TEXT,
     unconfirmed INTEGER NOT NULL DEFAULT 0,
-    data TEXT NOT NULL,
+    data TEXT NOT NULL, ${LACKS},
     PRIMARY KEY (teacher_id, class_id, kind, key)
   );
+  CREATE INDEX record_outlines ON records (teacher_id, class_id, kind, key, lacks, updated_at);
   CREATE INDEX records_unconfirmed ON records (teacher_id, class_id) WHERE unconfirmed = 1;
 
   CREATE TABLE edits (
@@ -46,6 +64,7 @@ export const initial = `
     group_key TEXT NOT NULL, change_id TEXT NOT NULL, based_on TEXT NOT NULL,
     queued INTEGER NOT NULL DEFAULT 0,
     rejection TEXT, waiting_since TEXT NOT NULL, updated_at TEXT NOT NULL, data TEXT NOT NULL,
+    ${LACKS},
     UNIQUE (teacher_id, class_id, kind, key),
     UNIQUE (teacher_id, change_id)
   );
