@@ -3,21 +3,15 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { localDate } from '@caderneta/core';
-import { createApiStandIn } from '../../../dev/api-stand-in/index.js';
 import { lessonRecord, marksFor, smallWorld } from '../../../dev/sample/index.js';
-import { createPhone } from '../../../test/support/phone.js';
+import { standInPhone } from '../../../test/support/standInPhone.js';
 import { writeDraft } from '../db/drafts.js';
 import { anySetAside, saveEdits } from '../db/edits.js';
-import { readClassroom } from '../db/reference.js';
 import { editsOf, withMark, withNote } from './form.js';
 import { readOpening, slotsOfForm } from './opening.js';
 
 async function start(t, options) {
-  const server = createApiStandIn({ world: smallWorld({ slots: 3, ...options }) });
-  const phone = await createPhone({ serverUrl: server.url, fetch: server.fetch, inMemory: true });
-  t.after(phone.close);
-  await phone.signIn();
-  const classroom = await readClassroom(phone.store, 'c1');
+  const { server, phone, classroom } = await standInPhone(t, smallWorld({ slots: 3, ...options }));
   const open = (...slots) => readOpening(phone.store, classroom, { date: localDate(), slots }, randomUUID);
   async function leaveDraft(...slots) {
     const { name, saved } = await open(...slots);

@@ -3,6 +3,7 @@ import { nearestLessonDay, periodById, slotsOn } from '@caderneta/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDevice } from '../deviceParts.js';
+import { weightText } from '../grades/wording.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, sizes, space } from '../theme.js';
@@ -19,12 +20,12 @@ const ICONS = {
 };
 
 /** ter., 20/04 · 1º trimestre · Prova · peso 2 */
-export const factsText = ({ t, format }, classroom, { date, periodId, instrument, weight }) =>
+export const factsText = (texts, classroom, { date, periodId, instrument, weight }) =>
   dotted(
-    format.weekdayAndDay(date),
+    texts.format.weekdayAndDay(date),
     periodById(classroom, periodId)?.name,
     instrument,
-    classroom.rule.weighted && weight != null && t('common.weight', { weight: format.number(weight) }),
+    weightText(texts, classroom.rule, { weight }),
   );
 
 /** `copy` is from planCopies. `named` shows its title, which a plan's several copies need. */

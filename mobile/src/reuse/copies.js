@@ -2,10 +2,8 @@
 import { copyOf, copyProblems, parseWeight, twinOf } from '@caderneta/core';
 import { v5 as uuidV5 } from 'uuid';
 import { anySetAside, saveEdits } from '../db/edits.js';
-import { groupsOf } from '../db/identity.js';
 import { readEntries } from '../db/records.js';
 import { readClassroom } from '../db/reference.js';
-import { loadReopening } from '../periods/reopening.js';
 
 const COPY_NAMESPACE = 'b3a7e0d4-51c9-4f6a-8d12-7c40e95f2a68';
 
@@ -71,22 +69,14 @@ function stateOf(problems, skipped) {
 
 export const targetsOf = (copies) => [...new Set(copies.map(({ target }) => target))];
 
-/** One transaction. Gives the names of the classes whose period results went back to draft with it. */
+/** One transaction. Resolves to false if a save that she had not seen stood in the way of a copy. */
 export async function saveCopies(store, copies) {
-  const edits = [];
-  const reopenedIn = [];
-  for (const group of groupsOf(copies, ({ target }) => target.id)) {
-    const [{ target }] = group;
-    const added = group.map(({ data, basedOn }) => ({
-      classId: target.id,
-      kind: 'assessment',
-      key: data.id,
-      data,
-      basedOn,
-    }));
-    const reopened = (await loadReopening(store, target))(added);
-    if (reopened.length > 0) reopenedIn.push(target.name);
-    edits.push(...added, ...reopened);
-  }
-  return { reopenedIn, setAside: anySetAside(edits, await saveEdits(store, edits)) };
+  const edits = copies.map(({ target, data, basedOn }) => ({
+    classId: target.id,
+    kind: 'assessment',
+    key: data.id,
+    data,
+    basedOn,
+  }));
+  return !anySetAside(edits, await saveEdits(store, edits));
 }

@@ -9,7 +9,7 @@ import { useToast } from '../ui/Toast.jsx';
 import { planCopies, readTargets, saveCopies, targetsOf } from './copies.js';
 
 export function useCopies(source, others) {
-  const { t, format } = useTexts();
+  const { t } = useTexts();
   const write = useWrite();
   const toast = useToast();
   const [ticks, setTicks] = useState({});
@@ -31,11 +31,10 @@ export function useCopies(source, others) {
     const fitting = copies.filter(({ state }) => state === 'fits');
     write(
       (store) => saveCopies(store, fitting),
-      ({ reopenedIn, setAside }) => {
-        const done = t('reuse.copy.done', { count: targetsOf(fitting).length });
-        const reopened = t('reuse.copy.reopened', { classes: format.list(reopenedIn) });
-        if (setAside) toast(t('outbox.conflict.onSave'));
-        else toast(reopenedIn.length > 0 ? `${done} ${reopened}` : done);
+      (saved) => {
+        toast(
+          saved ? t('reuse.copy.done', { count: targetsOf(fitting).length }) : t('outbox.conflict.onSave'),
+        );
         goBack();
       },
     );

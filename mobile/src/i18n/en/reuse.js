@@ -39,7 +39,6 @@ export const reuse = {
     confirm: 'Copy',
     done_one: 'Copied to {{count}} class.',
     done_other: 'Copied to {{count}} classes.',
-    reopened: 'Period results went back to draft in: {{classes}}.',
   },
   skills: {
     count_zero: 'Skills',

@@ -39,7 +39,6 @@ export const reuse = {
     confirm: 'Copiar',
     done_one: 'Copiado para {{count}} turma.',
     done_other: 'Copiado para {{count}} turmas.',
-    reopened: 'Os resultados do período voltaram a rascunho em: {{classes}}.',
   },
   skills: {
     count_zero: 'Habilidades',
