@@ -1,7 +1,7 @@
 // Period results and the year, as she uses them: offline first, then to the school system's verdict.
 import { AxeBuilder } from '@axe-core/playwright';
 import { addDays, localDate } from '@caderneta/core';
-import { periodResultRecord, resultRecord, smallWorld } from '../../dev/sample/index.js';
+import { assessmentId, periodResultRecord, resultRecord, smallWorld } from '../../dev/sample/index.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goBack, shown } from './support/screens.js';
 
@@ -100,6 +100,18 @@ test.describe('a weighted mean', () => {
     await expect(line(page, 'Cecília')).not.toContainText('Rever');
     await submit(page);
     await expect.poll(() => held(school, 's3')).toMatchObject({ ...sent, computed: 7 });
+
+    await app.open(`/classes/c1/assessments/${assessmentId(2)}`);
+    await field(page, 'Nota de Bernardo Klein').fill('3');
+    await button(page, 'Salvar').click();
+    await expect.poll(() => held(school, 's2')).toMatchObject({ computed: 6.5, state: 'draft' });
+    expect(held(school, 's1').state).toBe('submitted');
+
+    await app.open('/classes/c1/reports');
+    await page.getByRole('tab', { name: 'Aproveitamento' }).click();
+    const { html } = await app.sharedPdf(() => button(page, 'Compartilhar PDF').click());
+    const printed = html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+    expect(printed).toMatch(/Bernardo Klein 8,0 3,0 6,5\D+6,5.*Cecília Prates\D+8,0 5,0 7,0 6,0 6,0/);
   });
 });
 

@@ -210,3 +210,17 @@ scenario(
     assert.deepEqual(await phone.conflicts(), []);
   },
 );
+
+scenario(
+  'a draft begun before her own change of grade saves with no conflict',
+  graded(),
+  async ({ phone, school }) => {
+    await take(phone, 'submit');
+    const form = await typeOn(phone, { s3: { override: '8', note: 'Projeto' } });
+    await regrade(phone, grade(1, 's3', { numeric: 9 }));
+    await saveOn(phone, form);
+    await settle(phone);
+    assert.deepEqual(await phone.conflicts(), []);
+    assert.deepEqual([held(school, 's3').computed, held(school, 's3').override], [7, 8]);
+  },
+);

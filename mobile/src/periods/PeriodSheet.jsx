@@ -105,7 +105,7 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
           />
         }
       />
-      {!period.closed && (
+      {!period.closed && !open && (
         <SheetFooter
           sheet={sheet}
           draft={draft}

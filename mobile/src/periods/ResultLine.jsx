@@ -1,5 +1,6 @@
 // One student in the sheet: a computed result with its grades and flags, or the control for her own entry.
 import { formOf } from '@caderneta/core';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { StudentLine } from '../classes/StudentLine.jsx';
 import { EntryLine } from '../grades/EntryLine.jsx';
@@ -40,7 +41,7 @@ export function FigureLine({ figure, figureColor, word, wordColor, badges, hint,
   );
 }
 
-export function ComputedLine({ sheet, row, typed, onOpen }) {
+export const ComputedLine = memo(function ComputedLine({ sheet, row, typed, onOpen }) {
   const texts = useTexts();
   const { t } = texts;
   const { rule } = sheet.classroom;
@@ -68,9 +69,9 @@ export function ComputedLine({ sheet, row, typed, onOpen }) {
       onPress={() => onOpen(row.key)}
     />
   );
-}
+});
 
-export function EnteredLine({ sheet, row, typed, chain, onType, onOpen }) {
+export const EnteredLine = memo(function EnteredLine({ sheet, row, typed, chain, onType, onOpen }) {
   const texts = useTexts();
   const { t, format } = texts;
   const { classroom, period } = sheet;
@@ -108,7 +109,7 @@ export function EnteredLine({ sheet, row, typed, chain, onType, onOpen }) {
       onPress={() => onOpen(row.key)}
     />
   );
-}
+});
 
 const pressedStyle = ({ pressed }) => pressed && styles.pressed;
 

@@ -1,7 +1,9 @@
 // Save while there is typing, and only then the two steps: nothing can be submitted that differs from the screen.
+import { StyleSheet } from 'react-native';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { NextButton } from '../grades/NextButton.jsx';
 import { useTexts } from '../i18n/useTexts.js';
+import { space } from '../theme.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
@@ -34,7 +36,7 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
           label={t('periods.complete.action')}
           disabled={blank}
           onPress={() => onStep('complete')}
-          style={layout.half}
+          style={[layout.half, styles.step]}
         />
       )}
       <Button
@@ -42,8 +44,10 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
         label={t(again ? 'periods.submit.again' : 'periods.submit.action')}
         disabled={blank}
         onPress={() => onStep('submit')}
-        style={layout.half}
+        style={[layout.half, styles.step]}
       />
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({ step: { alignSelf: 'stretch', paddingHorizontal: space.xs } });

@@ -1,6 +1,6 @@
-// What she has typed over a period's sheet: `{ typed: { [studentId]: { basedOn, override?, note?, recovery?, keep? } } }`.
-// It holds only the fields that she touched. The rest of the screen follows the records, so a student's basedOn is
-// taken at her first keystroke there, from the very entry that she is looking at.
+// What she has typed over a period's sheet, as `{ typed: { [studentId]: { basedOn, seen, ...fields } } }`, with only
+// the fields that she touched: override, note, recovery and keep. The rest of the screen follows the records, so
+// basedOn and the values `seen` are taken at her first keystroke on a student, from the entry that she is looking at.
 import {
   cleanText,
   isBlank,
@@ -27,6 +27,9 @@ export function fieldsOf(format, rule, source) {
   };
 }
 
+const valuesIn = (entry) =>
+  ['override', 'overrideNote', 'recovery'].map((name) => entry?.data?.[name] ?? null);
+
 export function withoutTyped(form, studentId) {
   const { [studentId]: _, ...typed } = form.typed;
   return { ...form, typed };
@@ -34,15 +37,24 @@ export function withoutTyped(form, studentId) {
 
 /** `saved` is the row's `fieldsOf`. A field typed back to what is saved is no longer a change. */
 export function withTyped(form, row, saved, fields) {
-  const { basedOn = row.entry?.basedOn ?? [], ...earlier } = form.typed[row.key] ?? {};
+  const {
+    basedOn = row.entry?.basedOn ?? [],
+    seen = valuesIn(row.entry),
+    ...earlier
+  } = form.typed[row.key] ?? {};
   const changed = Object.entries({ ...earlier, ...fields }).filter(([name, text]) => text !== saved[name]);
   if (changed.length === 0) return withoutTyped(form, row.key);
-  return { ...form, typed: { ...form.typed, [row.key]: { ...Object.fromEntries(changed), basedOn } } };
+  return { ...form, typed: { ...form.typed, [row.key]: { ...Object.fromEntries(changed), basedOn, seen } } };
 }
 
-/** Whether the record was changed elsewhere after she began typing over it. */
+/**
+ * Whether the values were changed elsewhere after she began typing over them. A change of state alone is not that:
+ * saving a grade rewrites the record as a draft, and must not make her conflict with herself.
+ */
 export const isOutdated = ({ entry }, typed) =>
-  Boolean(entry && typed) && !typed.basedOn.includes(entry.basedOn.at(-1));
+  Boolean(entry && typed) &&
+  !typed.basedOn.includes(entry.basedOn.at(-1)) &&
+  !sameJson(typed.seen, valuesIn(entry));
 
 /** Fills the form in from her conflict copies, as a new edit of what won. */
 export function withCopies(form, { classroom: { rule }, rows }, copies, format) {
@@ -84,7 +96,8 @@ export function outcomeOf(sheet, row, typed = {}) {
   }
   if (standing === row.standing) return { standing };
   if (lacksNote) return { standing, problems };
-  const { edit, problem: refusal } = checkedEdit(sheet, row, standing.periodResult, typed.basedOn);
+  const basedOn = isOutdated(row, typed) ? typed.basedOn : row.entry?.basedOn;
+  const { edit, problem: refusal } = checkedEdit(sheet, row, standing.periodResult, basedOn);
   return refusal ? { problems: { record: refusal } } : { standing, edit };
 }
 

@@ -116,7 +116,7 @@ export const periods = {
     underWay: 'Under way: {{periods}}. A partial result may still change.',
     partial: '{{value}}\u00a0(partial)',
     nth: 'P{{order}}:\u00a0{{value}}',
-    weights: 'Periods weighted {{weights}}',
+    weights: 'Average weighted {{weights}}',
     soFar: 'So far',
     none: 'No results yet',
     neededIfKept: 'If the partial holds: {{needed}} in {{periods}}',
