@@ -50,7 +50,8 @@ export function useDraft(name, saved, restored = null) {
    */
   function save(plan) {
     if (now.current.saving) return Promise.resolve(false);
-    const { edits, rebase, savedForm = now.current.form, ...also } = plan(now.current.form);
+    const { edits, rebase, savedForm: partial, ...also } = plan(now.current.form);
+    const savedForm = partial ?? now.current.form;
     const dropDrafts = sameJson(savedForm, now.current.form) ? [name] : [];
     now.current.saving = true;
     setStatus('saving');
