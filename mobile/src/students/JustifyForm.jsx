@@ -18,13 +18,14 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
   const entries = useEntries(profile.classroom.id, 'lesson', range);
   const { changes, blocked, edits } = planJustification(profile, entries ?? [], range);
   const count = changes.length;
+  const listed = count + blocked.length;
   return (
     <>
       <Page>
         <Text color="quiet">{t('students.justify.lead')}</Text>
         <JustifyRange profile={profile} range={range} onChange={onRange} />
         {!entries && <Spinner />}
-        {entries && count + blocked.length === 0 && (
+        {entries && listed === 0 && (
           <EmptyState
             icon="calendar-check-outline"
             title={t('students.justify.none')}
@@ -48,9 +49,9 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
               items={changes}
               badge={{ tone: 'waiting', icon: 'arrow-right', label: t('students.day.justified') }}
             />
-            <Text kind="small">{t('students.justify.onlyRecorded')}</Text>
           </>
         )}
+        {listed > 0 && <Text kind="small">{t('students.justify.onlyRecorded')}</Text>}
       </Page>
       <Footer>
         <Button

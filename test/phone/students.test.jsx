@@ -1,0 +1,37 @@
+// A student's pages on the phone's own components, which refuse things that a browser lets pass, such as stray text.
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { lessonRecord, marksFor } from '../../dev/sample/records.js';
+import { smallWorld } from '../../dev/sample/smallWorld.js';
+import { newPhone, press, type } from './support/app.jsx';
+
+test('she finds a student, justifies an absence and shares the PDF', async () => {
+  const lesson = lessonRecord({ marks: marksFor(2, { s1: 'absent' }) });
+  const phone = await newPhone(
+    smallWorld({
+      students: ['Cecília Prates', 'Davi Kuhn'],
+      assessments: [{ grades: [4, 8] }],
+      records: [lesson],
+    }),
+  );
+  await phone.openSignedIn();
+  await press(/^Turma 101 · Matemática/);
+  await screen.findByText(/^Abaixo da média até agora:\s4,0/);
+  await press(/Alunos$/);
+  await screen.findByText('1 aviso');
+  await press('Buscar aluno');
+  await type('Nome do aluno', 'cecilia');
+  await press(/^Cecília Prates/);
+
+  await press('Justificar faltas');
+  await press('Justificar 1 falta');
+  await press('Pronto');
+  await waitFor(() =>
+    expect(phone.api.record(lesson).data.marks).toEqual({ s1: 'justified', s2: 'present' }),
+  );
+
+  await press('Ficha em PDF');
+  await press(/Compartilhar PDF/);
+  await waitFor(() => expect(decodeURI(shareAsync.mock.lastCall[0])).toMatch(/\/Cecília Prates-.*\.pdf$/));
+  expect(phone.reported()).toEqual([]);
+});
