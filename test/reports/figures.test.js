@@ -132,7 +132,7 @@ test('exempt, blank and zero differ; computed, recovery and override are all pri
   assert.deepEqual(figures('Bento'), ['8,0', '—', '8,0', '—', '—', '8,0*']);
   assert.deepEqual(figures('Cora'), ['8,0', '0,0', '4,0', '6,5', '—', '6,5']);
   assert.deepEqual(figures('Davi'), ['5,8', '6,1', '6,0', '9,0', '7,0', '7,0']);
-  assert.match(rowsOf(pdf, 'Davi')[1][2], /7,0 Conselho$/);
+  assert.match(rowsOf(pdf, 'Davi')[1][2], /Vale o ajuste Conselho$/);
 });
 
 test('a result that she enters herself is no override', () => {
@@ -148,7 +148,7 @@ test('a grade or a text from before a change of rule is printed as it is, and fl
   );
   assert.deepEqual(
     rowsOf(pdf, 'Alice').map((cells) => cells[2]),
-    ['7,25', 'Valor fora da regra atual'],
+    ['7,25', 'Fora da regra atual'],
   );
   assert.equal(rowsOf(pdf, 'Bento')[1].at(-1), 'Lê com autonomia');
 });

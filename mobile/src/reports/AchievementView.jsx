@@ -64,7 +64,7 @@ function columnsOf({ t, format }, { classroom, parts }) {
         ...column(title, format.day(date)),
         width: Math.max(width, TITLE_WIDTH),
       })),
-      ...part.workings.map((field) => column(t(`reports.results.${field}`), periodName(part))),
+      ...part.workings.map((field) => column(t(`periods.value.${field}`), periodName(part))),
     ]),
   ];
 }

@@ -1,33 +1,20 @@
 // Small parts that the reports' screens share.
 import { View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
-import { SyncNowButton } from '../outbox/SyncNowButton.jsx';
+import { NoPeriods } from '../periods/NoPeriods.jsx';
 import { BarChart } from '../ui/BarChart.jsx';
 import { Card } from '../ui/Card.jsx';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
-import { Page } from '../ui/Screen.jsx';
-import { EmptyState, Spinner } from '../ui/States.jsx';
+import { Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useRecords } from './useRecords.js';
 
 /** Shows `Content` once the class's records are read, provided that it has periods. */
 export function WithRecords({ classroom, Content }) {
-  const { t } = useTexts();
   const records = useRecords(classroom.id);
-  if (!records) return <Spinner />;
-  if (classroom.periods.length > 0) return <Content classroom={classroom} records={records} />;
-  return (
-    <Page>
-      <EmptyState
-        icon="calendar-remove-outline"
-        title={t('reports.empty.periods')}
-        text={t('reports.empty.periodsHint')}
-      >
-        <SyncNowButton />
-      </EmptyState>
-    </Page>
-  );
+  if (classroom.periods.length === 0) return <NoPeriods />;
+  return records ? <Content classroom={classroom} records={records} /> : <Spinner />;
 }
 
 export function UnsentNotice({ report }) {

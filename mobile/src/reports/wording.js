@@ -2,8 +2,10 @@
 import { isComputed, isNumeric } from '@caderneta/core';
 import { enrolmentText, formulaText } from '../classes/wording.js';
 import { dotted } from '../i18n/format.js';
+import { valuesText } from '../periods/wording.js';
 
 const LONGEST_IN_A_CELL = 6;
+const REMARKED = ['overrideStale', 'capped', 'needsOverride', 'misfit'];
 
 export const spanText = ({ t, format }, { from, to }) =>
   t('common.range', { from: format.date(from), to: format.date(to) });
@@ -61,13 +63,12 @@ export const isProvisional = ({ value, source, incomplete, needsOverride }) =>
 /** What the figures alone do not say about a result, an override's note included. */
 export function remarksText(texts, rule, standing) {
   const { t } = texts;
-  const overridden = isComputed(rule) && standing.override !== null;
+  const { source } = standing;
+  const adjusted = source === 'recovery' || (source === 'override' && isComputed(rule));
   const flags = dotted(
-    overridden && t('reports.results.overriddenTo', { value: gradeText(texts, rule, standing) }),
-    standing.source === 'recovery' && t('reports.results.recovered'),
-    ...['overrideStale', 'capped', 'needsOverride', 'misfit'].map(
-      (flag) => standing[flag] && t(`reports.results.${flag}`),
-    ),
+    valuesText(texts, rule, standing),
+    adjusted && t(`periods.source.${source}`),
+    ...REMARKED.map((flag) => standing[flag] && t(`periods.flag.${flag}`)),
   );
   return [flags, standing.overrideNote].filter(Boolean).join('\n');
 }

@@ -26,7 +26,7 @@ function figureColumns(texts, rule, { assessments, standings, workings }) {
       ),
     ),
     ...workings.map((field) =>
-      column(t(`reports.results.${field}`), (standing) => gradeText(texts, rule, { value: standing[field] })),
+      column(t(`periods.value.${field}`), (standing) => gradeText(texts, rule, { value: standing[field] })),
     ),
     column(t('reports.results.result'), (standing) => resultCell(texts, rule, standing)),
   ];
