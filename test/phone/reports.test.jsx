@@ -89,6 +89,7 @@ test('xlsx loads only for an export; a failed share says why; signing out remove
   await press('Voltar');
   await press('Configurações');
   await press('Sair');
+  await press('Sair mesmo assim');
   await screen.findByLabelText('Senha');
   await waitFor(() => expect(file.exists).toBe(false));
 });
