@@ -2,11 +2,11 @@
 import { setMaxListeners } from 'node:events';
 import { logFailure } from './logger.js';
 
-export function createBackground(logger) {
+export function createBackground(logger, clock) {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const running = new Set();
-  const timers = [];
+  const timers = new Map();
 
   /** The returned promise never rejects: a failure is logged, and the worker takes up what is left. */
   function run(work, log = logger) {
@@ -24,13 +24,15 @@ export function createBackground(logger) {
     /** Runs now and at every interval, never twice at once. */
     repeat(work, intervalMs) {
       let current = null;
-      const tick = () => (current ??= run(work).then(() => (current = null)));
-      timers.push(setInterval(tick, intervalMs));
+      function tick() {
+        timers.set(tick, clock.after(intervalMs, tick));
+        current ??= run(work).then(() => (current = null));
+      }
       tick();
     },
 
     async stop() {
-      timers.forEach(clearInterval);
+      timers.forEach((cancel) => cancel());
       stopping.abort();
       while (running.size > 0) await Promise.all(running);
     },

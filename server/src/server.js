@@ -1,51 +1,31 @@
-// Builds the server's parts, hands them to the app and the worker, and stops them in order.
-import { createApp } from './app.js';
-import { createBackground } from './background.js';
+// Gives an instance its database, its school system and its port, and stops them in order.
 import { migrate, openDatabase } from './database.js';
-import { startWorker } from './delivery/worker.js';
 import { listen } from './http/listen.js';
+import { createInstance } from './instance.js';
 import { createLogger, withoutPersonalData } from './logger.js';
-import { keepHouse } from './operations/housekeeping.js';
-import { createSchoolSystem } from './school-system/client.js';
-import { createReferenceCopies } from './school-system/referenceCopies.js';
-import { TIMING } from './settings.js';
+import { createTransport } from './school-system/transport.js';
 
-function createParts({ databaseUrl, schoolSystemUrl, schoolSystemKey, now = () => new Date(), ...options }) {
-  const timing = { ...TIMING, ...options.timing };
+export async function startServer({ databaseUrl, schoolSystemUrl, schoolSystemKey, port, ...options }) {
   const logger = withoutPersonalData(options.logger ?? createLogger());
   const db = openDatabase(databaseUrl, logger);
-  const background = createBackground(logger);
-  const school = createSchoolSystem({
-    url: schoolSystemUrl,
-    key: schoolSystemKey,
-    timeoutMs: timing.callTimeoutMs,
-    stopSignal: background.signal,
-  });
-  const references = createReferenceCopies({ db, school, background, timing });
-  const ownLeases = new Map();
-  return { db, school, references, ownLeases, background, logger, timing, now: () => new Date(now()) };
-}
+  const exchange = createTransport({ url: schoolSystemUrl, key: schoolSystemKey });
 
-export async function startServer({ port, trustedProxies, requestsPerWindow, ...options }) {
-  const parts = createParts(options);
-  const { db, background, logger, timing } = parts;
-
-  let http;
+  let instance, http;
   try {
     await migrate(db);
-    http = await listen(createApp(parts, { trustedProxies, requestsPerWindow }), port);
+    instance = createInstance({ ...options, db, exchange, logger });
+    http = await listen(instance.app, port);
   } catch (error) {
     await db.destroy();
     throw error;
   }
-  startWorker(parts);
-  background.repeat(() => keepHouse(parts), timing.housekeepingIntervalMs);
+  instance.start();
   logger.info({ port: http.port }, 'listening');
 
   async function stop() {
     logger.info('stopping');
     await http.close();
-    await background.stop();
+    await instance.stop();
     await db.destroy();
   }
   let stopped;

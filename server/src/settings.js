@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { SettingsError } from './errors.js';
 
 export const TIMING = {
-  /** How long a sync waits for the school system before it answers `queued`. */
-  deadlineMs: 4_000,
+  /** From a sync's arrival until it stops waiting for the school system. It leaves time to answer within 4 s. */
+  deadlineMs: 3_500,
   /** One call to the school system, its wait for a free slot included. */
   callTimeoutMs: 10_000,
   /** Must outlast one call, or a second instance would deliver beside the first. */

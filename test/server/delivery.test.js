@@ -143,3 +143,11 @@ test('a holder that has lost its lease writes nothing', async (t) => {
   assert.deepEqual([status, record.rev, record.data], ['ok', second.changeId, second.data]);
   assert.equal(school.applied.length, 2);
 });
+
+test('a lesson is in the future only while its date has begun nowhere', async (t) => {
+  const world = smallWorld({ today: '2027-05-20' });
+  // 13:00 in Porto Alegre, and 01:00 on the 21st in Tokyo.
+  const { ana } = await synced(t, { world, now: () => new Date('2027-05-20T16:00:00Z') });
+  const lessons = ['2027-05-21', '2027-05-22'].map((date) => changeOf(nthLesson(0, { date })));
+  assert.deepEqual(statusesOf(await ana.sync(lessons)), ['ok', 'futureDate']);
+});

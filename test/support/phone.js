@@ -32,13 +32,14 @@ function memorySettings(items) {
   };
 }
 
-/** With `inMemory` the database is quicker, and outlives a restart without being closed. */
+/** With `inMemory` the database is quicker, and outlives a restart without being closed. `sqlite` hands one in. */
 export async function createPhone({
   serverUrl,
   fetch = globalThis.fetch,
   clock = createTestClock(),
   newId = randomUUID,
-  inMemory = false,
+  sqlite,
+  inMemory = Boolean(sqlite),
 }) {
   const folder = inMemory ? null : mkdtempSync(join(tmpdir(), 'caderneta-phone-'));
   const network = createNetwork(fetch);
@@ -57,6 +58,7 @@ export async function createPhone({
   const phone = {
     clock,
     network,
+    sqlite,
     file: folder ? join(folder, 'caderneta.db') : ':memory:',
     settings: new Map(),
     crashes: [],

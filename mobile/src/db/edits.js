@@ -3,7 +3,7 @@ import { describeProblem, LIMITS, problem, sameJson } from '@caderneta/core';
 import { deleteDrafts } from './drafts.js';
 import { groupKeyOf, lessonIdOf } from './identity.js';
 import { deleteConflictCopies } from './log.js';
-import { readUnseen, setAside, withResends } from './seen.js';
+import { noteResends, readUnseen, setAside, withResends } from './seen.js';
 
 const CHANGE = `json_object('changeId', change_id, 'classId', class_id, 'kind', kind, 'key', key,
   'basedOn', json(based_on), 'data', json(data))`;
@@ -80,16 +80,16 @@ export async function markEdits(tx, marks) {
   for (const { change } of marks) tx.touch(change.kind, change.classId);
 }
 
-/** A verdict is final for its changeId, so a rejected edit goes again as a new save. */
-export async function resaveRejected(tx, condition, params) {
-  const rejected = await readChanges(tx, `rejection IS NOT NULL AND ${condition}`, params);
-  if (rejected.length === 0) return;
-  const edits = rejected.map((change) => ({ ...change, basedOn: [...change.basedOn, change.changeId] }));
+/** A verdict is final for its changeId, so a change goes again as a new save. */
+export async function resave(tx, changes) {
+  if (changes.length === 0) return;
+  const edits = changes.map((change) => ({ ...change, basedOn: [...change.basedOn, change.changeId] }));
   const pairs = (await putEdits(tx, edits)).map((basedOn) => basedOn.slice(-2));
-  await tx.run('INSERT INTO resends SELECT $teacher, value ->> 0, value ->> 1 FROM json_each($pairs)', {
-    pairs,
-  });
+  await noteResends(tx, pairs);
 }
+
+export const resaveRejected = async (tx, condition, params) =>
+  resave(tx, await readChanges(tx, `rejection IS NOT NULL AND ${condition}`, params));
 
 /** Saves `[{ classId, kind, key, data, basedOn }]`, and resolves to each one's `basedOn` for its next save. */
 export const saveEdits = (store, given, { dropDrafts = [], discard = [], settleConflicts = [] } = {}) =>

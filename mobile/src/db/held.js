@@ -1,10 +1,15 @@
 // Writes the phone's copy of what the school system holds, and each class's cursor. It never touches an edit.
 import { lessonIdOf } from './identity.js';
+import { noteRenamed } from './seen.js';
 
 const OF_CLASS = 'teacher_id = $teacher AND class_id = $classId';
+const UNCONFIRMED = `records INDEXED BY records_unconfirmed WHERE ${OF_CLASS} AND unconfirmed = 1`;
 
 export async function putRecords(tx, classId, records) {
   if (records.length === 0) return;
+  const beforeReset = await tx.all(`SELECT kind, key, rev, data FROM ${UNCONFIRMED}`, { classId });
+  if (beforeReset.length > 0) await noteRenamed(tx, beforeReset, records);
+
   const rows = records.map(({ kind, key, rev, remoteId, updatedAt, data }) => {
     return [kind, key, lessonIdOf({ classId, kind, key }), rev, remoteId, updatedAt, data];
   });
@@ -26,10 +31,9 @@ export const doubtRecords = (tx, classId) =>
   tx.run(`UPDATE records SET unconfirmed = 1 WHERE ${OF_CLASS}`, { classId });
 
 export async function dropUnconfirmed(tx, classId) {
-  const unconfirmed = `records INDEXED BY records_unconfirmed WHERE ${OF_CLASS} AND unconfirmed = 1`;
-  const kinds = await tx.all(`SELECT DISTINCT kind FROM ${unconfirmed}`, { classId });
+  const kinds = await tx.all(`SELECT DISTINCT kind FROM ${UNCONFIRMED}`, { classId });
   for (const { kind } of kinds) tx.touch(kind, classId);
-  if (kinds.length > 0) await tx.run(`DELETE FROM ${unconfirmed}`, { classId });
+  if (kinds.length > 0) await tx.run(`DELETE FROM ${UNCONFIRMED}`, { classId });
 }
 
 /** A Map from class id to `{ cursor, more }`. The cursor is null for a class that the server left out as empty. */

@@ -4,6 +4,22 @@ import { sameJson } from '@caderneta/core';
 import { groupKeyOf, groupsOf } from './identity.js';
 import { appendLog, putConflictCopies } from './log.js';
 
+/** Notes, for each `[id, newId]`, that the same content now goes by the second. */
+export const noteResends = (tx, pairs) =>
+  tx.run('INSERT OR IGNORE INTO resends SELECT $teacher, value ->> 0, value ->> 1 FROM json_each($pairs)', {
+    pairs,
+  });
+
+/** A restored server sends again, under new revs, the records that its backup lacked. `held` are stored rows. */
+export function noteRenamed(tx, held, records) {
+  const before = new Map(held.map((row) => [`${row.kind} ${row.key}`, row]));
+  const pairs = records.flatMap(({ kind, key, rev, data }) => {
+    const old = before.get(`${kind} ${key}`);
+    return old && old.rev !== rev && sameJson(JSON.parse(old.data), data) ? [[old.rev, rev]] : [];
+  });
+  return noteResends(tx, pairs);
+}
+
 /**
  * Who saw a change has seen what it was sent again as. Without this, a form or draft that was opened before
  * "send again" would make her conflict with herself.

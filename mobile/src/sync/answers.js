@@ -1,10 +1,11 @@
 // Applies the server's answers. The record in an answer is always stored. The edit is touched only if it is
 // still the one that was sent: she may have saved again while the request was out.
 import { sameJson } from '@caderneta/core';
-import { deleteEdits, markEdits, readUnanswered } from '../db/edits.js';
+import { deleteEdits, markEdits, readUnanswered, resave } from '../db/edits.js';
 import { putRecords } from '../db/held.js';
 import { groupKeyOf, groupsOf } from '../db/identity.js';
 import { appendLog, putConflictCopies } from '../db/log.js';
+import { withResends } from '../db/seen.js';
 
 /** Null where there is nothing to act on, which leaves the edit pending. */
 function verdictOf(change, answer) {
@@ -54,6 +55,24 @@ function conflictCopyOf({ change: { changeId, classId, kind, key, data }, record
   return { id: changeId, classId, kind, key, mine: data, theirs: record?.data ?? null };
 }
 
+/** Saves again each change that lost only to what she had seen, under a new rev. Resolves to the true conflicts. */
+async function retryFalseConflicts(tx, verdicts) {
+  if (verdicts.length === 0) return verdicts;
+  const changes = await withResends(
+    tx,
+    verdicts.map(({ change }) => change),
+  );
+  const isFalse = verdicts.map(({ change, record }, index) => {
+    return changes[index].basedOn.includes(record?.rev) && !change.basedOn.includes(record.rev);
+  });
+  await resave(
+    tx,
+    changes.filter((_, index) => isFalse[index]),
+  );
+  if (isFalse.includes(true)) tx.touch('saved');
+  return verdicts.filter((_, index) => !isFalse[index]);
+}
+
 /** Resolves to how many of the changes sent have no verdict yet. */
 export async function applyAnswers(tx, changes, answers) {
   if (changes.length === 0) return 0;
@@ -68,10 +87,11 @@ export async function applyAnswers(tx, changes, answers) {
 
   const changeIds = changes.map(({ changeId }) => changeId);
   const edits = new Map((await readUnanswered(tx, changeIds)).map((edit) => [edit.changeId, edit]));
-  const [ok, rejected, conflicts, queued] = ['ok', 'rejected', 'conflict', 'queued'].map((wanted) =>
+  const [ok, rejected, beaten, queued] = ['ok', 'rejected', 'conflict', 'queued'].map((wanted) =>
     verdicts.filter(({ change, status }) => status === wanted && edits.has(change.changeId)),
   );
 
+  const conflicts = await retryFalseConflicts(tx, beaten);
   const settled = [...ok, ...conflicts].map(({ change }) => change);
   await deleteEdits(tx, settled);
   await putConflictCopies(tx, conflicts.map(conflictCopyOf));

@@ -28,7 +28,8 @@ const COMMIT = `
     update changes set
       status = coalesce(given.status, 'queued'),
       rejection = given.rejection,
-      data = case when given.status = 'ok' then null else data end,
+      data = case when given.status is null then data end,
+      based_on = case when given.status is null then based_on else '[]' end,
       expected_version = coalesce("expectedVersion", expected_version),
       failures = coalesce(given.failures, changes.failures),
       retry_at = coalesce(now() + "retryInMs" * interval '1 ms', retry_at)

@@ -1,8 +1,11 @@
 // Decides, from the server's copy, whether a change that was never sent may go to the school system.
-import { checkChange, localDate, problem, sameJson } from '@caderneta/core';
+import { checkChange, problem, sameJson } from '@caderneta/core';
 import { logFailure } from '../logger.js';
 import { rejectionOf } from '../rejection.js';
 import { officeRev } from './heldRecords.js';
+
+/** "Today" is the phone's, so a date is in the future only while it has begun in no time zone. */
+const EASTERNMOST_MS = 14 * 3_600_000;
 
 /**
  * A verdict, or one of these statuses: `send`; `doubted`, when the copy must be refreshed first; and
@@ -52,9 +55,7 @@ function judgeUnseen(record, change) {
 }
 
 function ruleProblem({ parts, held, log }, change, classroom) {
-  // The later of the two, so that no phone in Brazil is ever ahead of it, whatever the server's time zone.
-  const now = parts.now();
-  const today = [localDate(now), now.toISOString().slice(0, 10)].sort()[1];
+  const today = new Date(parts.now().getTime() + EASTERNMOST_MS).toISOString().slice(0, 10);
   try {
     return checkChange(change, { classroom, today, held: held.of(change.classId) });
   } catch (error) {

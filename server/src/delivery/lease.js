@@ -1,7 +1,6 @@
 // The lease that gives one holder at a time, on any instance, the right to write to a class.
 import { randomUUID } from 'node:crypto';
 import { query } from '../database.js';
-import { waitAtMost } from '../deadline.js';
 import { queueOf } from './queue.js';
 
 const FIRST_POLL_MS = 10;
@@ -67,5 +66,5 @@ export async function releaseLease({ parts: { db, ownLeases }, lease }) {
 export function waitForLease({ ownLeases }, classIds, { deadline, tries }) {
   const ends = classIds.map((id) => ownLeases.get(id)?.ended).filter(Boolean);
   const pollMs = ends.length < classIds.length ? Math.min(FIRST_POLL_MS * 2 ** tries, MAX_POLL_MS) : Infinity;
-  return waitAtMost(Math.min(pollMs, deadline.leftMs()), Promise.race(ends));
+  return deadline.waitFor(Promise.race(ends), pollMs);
 }

@@ -54,7 +54,7 @@ function planClass(turn, queue, plan) {
         break;
       default:
         plan[step.status].push(change);
-        // A stranger's change, waiting to be rejected, must not hold back the class's own teachers.
+        // One who has lost the class, and waits to be rejected, must not hold back its teachers.
         if (!isStrangers(turn, change)) passedOver.push(change);
     }
   }

@@ -17,12 +17,18 @@ export function recordPlan(turn, { verdicts, batch }) {
 export async function sendBatch(turn, batch) {
   try {
     const outcomes = await turn.parts.school.write(batch.map(writeOf));
-    await commit(turn, { verdicts: batch.map((change, index) => verdictOf(change, outcomes[index])) });
+    const verdicts = batch.map((change, index) => verdictOf(change, outcomes[index]));
+    const again = verdicts.filter(lostToWhatSheSaw);
+    await commit(turn, {
+      verdicts: verdicts.filter((verdict) => !again.includes(verdict)),
+      updates: again.map(({ change, record }) => ({ change, expectedVersion: record.version })),
+      imported: again.map(({ record }) => record),
+    });
     return true;
   } catch (error) {
     if (endsTheTurn(error)) throw error;
     logFailure(turn.log, error);
-    await commit(turn, { updates: backOff(turn.parts.timing, batch) });
+    await commit(turn, { updates: backOff(turn.parts, batch) });
     return false;
   }
 }
@@ -32,7 +38,7 @@ export function postpone(turn, { undecidable }) {
   const { timing } = turn.parts;
   const heldBack = turn.queue.filter((change) => change.failures === 0 && !undecidable.includes(change));
   const later = heldBack.map((change) => ({ change, retryInMs: timing.backoffMs * 4 }));
-  return commit(turn, { updates: [...backOff(timing, undecidable), ...later] });
+  return commit(turn, { updates: [...backOff(turn.parts, undecidable), ...later] });
 }
 
 const writeOf = ({ teacherId, classId, kind, key, expectedVersion, data }) => {
@@ -50,9 +56,13 @@ function verdictOf(change, { status, reason, version, data, remoteId }) {
     : { change, status: 'conflict', record: { ...record, rev: officeRev(record) } };
 }
 
+/** After a restore, her phone may have seen an office edit that our copy lacks. It goes again, over that version. */
+const lostToWhatSheSaw = ({ change, status, record }) =>
+  status === 'conflict' && change.basedOn.includes(record.rev) && record.version > change.expectedVersion;
+
 /** One jitter for them all, so that they come due together and share a call again. */
-function backOff({ backoffMs, maxBackoffMs }, changes) {
-  const jitter = 0.75 + Math.random() / 4;
+function backOff({ timing: { backoffMs, maxBackoffMs }, clock }, changes) {
+  const jitter = 0.75 + clock.random() / 4;
   return changes.map((change) => ({
     change,
     failures: change.failures + 1,

@@ -2,6 +2,7 @@
 import pLimit from 'p-limit';
 import { query } from '../database.js';
 import { startDeadline } from '../deadline.js';
+import { askAboutUnconfirmed } from '../sync/unconfirmed.js';
 import { deliver } from './deliver.js';
 
 /** Well under the cap on open calls, so that a backlog leaves room for teachers who are syncing now. */
@@ -28,7 +29,7 @@ export function startWorker(parts) {
     await deliver(parts, {
       classIds,
       changeIds,
-      deadline: startDeadline(0),
+      deadline: startDeadline(parts.clock, 0),
       log: logger.child({ teacherId }),
     });
   }
@@ -40,4 +41,5 @@ export function startWorker(parts) {
       background.run(() => whenFree(serve, due)).then(() => busy.delete(due.teacherId));
     }
   }, timing.workerIntervalMs);
+  background.repeat(() => askAboutUnconfirmed(parts), timing.workerIntervalMs);
 }

@@ -1,6 +1,4 @@
 // The four calls to the school system. Whatever is not a well-formed reply is a SchoolOutageError.
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
 import {
   changesReplySchema,
   cleanText,
@@ -9,7 +7,6 @@ import {
   writesReplySchema,
 } from '@caderneta/core';
 import pLimit from 'p-limit';
-import { Agent, request as httpRequest } from 'undici';
 import { digestText } from '../digest.js';
 import { SchoolOutageError } from '../errors.js';
 
@@ -30,38 +27,14 @@ function parseReply(schema, text) {
   }
 }
 
-export function createSchoolSystem({ url, key, timeoutMs, stopSignal }) {
-  const base = url.replace(/\/+$/, '');
+export function createSchoolSystem({ exchange, clock, timeoutMs, stopSignal }) {
   const whenFree = pLimit(MAX_OPEN_CALLS);
-
-  // It follows no redirect, which would hand passwords to another address.
-  const dispatcher = new Agent();
-
-  async function exchange(path, { body, etag }, signal) {
-    const response = await httpRequest(base + path, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        Authorization: `Bearer ${key}`,
-        'Accept-Encoding': 'gzip',
-        ...(body && { 'Content-Type': 'application/json' }),
-        ...(etag && { 'If-None-Match': etag }),
-      },
-      body: JSON.stringify(body),
-      dispatcher,
-      signal,
-    });
-    const { statusCode: status, headers } = response;
-    const bytes = await response.body.bytes();
-    const zipped = status === 200 && headers['content-encoding'] === 'gzip';
-    const text = new TextDecoder().decode(zipped ? await promisify(gunzip)(bytes) : bytes);
-    return { status, etag: headers.etag?.toString() ?? null, text };
-  }
 
   /** The time-out covers the wait for a free slot too, so that no call outlasts its lease. */
   async function call(path, request) {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    const cancelTimeOut = clock.after(timeoutMs, abort);
     stopSignal.addEventListener('abort', abort);
     let reply;
     try {
@@ -70,7 +43,7 @@ export function createSchoolSystem({ url, key, timeoutMs, stopSignal }) {
     } catch (cause) {
       throw new SchoolOutageError(cause.name === 'AbortError' ? 'timed out' : 'no connection', { cause });
     } finally {
-      clearTimeout(timer);
+      cancelTimeOut();
       stopSignal.removeEventListener('abort', abort);
     }
     if (reply.status === 200 || (reply.status === 304 && request.etag)) return reply;

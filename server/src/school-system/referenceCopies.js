@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { query } from '../database.js';
 import { REGISTER_CLASSES } from '../delivery/lease.js';
 import { digestText } from '../digest.js';
+import { NOT_ASSIGNED, SETTLE_UNCONFIRMED } from '../sync/unconfirmed.js';
 
 /** Counted in characters of JSON; a teacher with 14 classes has about half a million. */
 const CACHE_SIZE = 32_000_000;
@@ -18,7 +19,7 @@ const READ = 'select tag, document from reference_copies where teacher_id = :tea
 
 // Dated from the start of the call, so that a slow, older reply cannot replace a newer one.
 const STORE = `
-  with registered as (${REGISTER_CLASSES})
+  with registered as (${REGISTER_CLASSES}), settled as (${SETTLE_UNCONFIRMED})
   insert into reference_copies (teacher_id, tag, class_ids, document, school_etag, school_digest, checked_at)
   values (:teacherId, :tag, :classIds, :json, :etag, :digest, now() - :callMs * interval '1 ms')
   on conflict (teacher_id) do update
@@ -27,11 +28,21 @@ const STORE = `
   where reference_copies.checked_at <= excluded.checked_at`;
 
 const CONFIRM = `
+  with settled as (${SETTLE_UNCONFIRMED})
   update reference_copies
   set school_etag = :etag, checked_at = greatest(checked_at, now() - :callMs * interval '1 ms')
   where teacher_id = :teacherId and school_digest = :digest`;
 
-export function createReferenceCopies({ db, school, background, timing }) {
+const CLEAR_UNUSED = `
+  delete from reference_copies copy
+  where checked_at < now() - :sessionMs * interval '1 ms'
+    and not exists (select from sessions where teacher_id = copy.teacher_id)
+    and teacher_id not in (select teacher_id from changes where status = 'queued')`;
+
+/** A copy holds students' names, so it does not stay for a teacher who has stopped using the app. */
+export const clearUnusedCopies = (db, { sessionMs }) => query(db, CLEAR_UNUSED, { sessionMs });
+
+export function createReferenceCopies({ db, school, background, timing, clock }) {
   const parsed = new LRUCache({ maxSize: CACHE_SIZE });
 
   function remember(tag, document, size) {
@@ -41,12 +52,13 @@ export function createReferenceCopies({ db, school, background, timing }) {
   }
 
   async function fetchCopy(teacherId, held) {
-    const startedAt = performance.now();
+    const startedAt = clock.elapsedMs();
     const known = { etag: held?.etag, digest: held?.digest };
     const { document, etag, digest } = await school.readReference(teacherId, known);
-    const checked = { teacherId, etag, digest, callMs: performance.now() - startedAt };
+    const callMs = clock.elapsedMs() - startedAt;
+    const checked = { teacherId, etag, digest, callMs, notAssigned: JSON.stringify(NOT_ASSIGNED) };
     if (!document) {
-      await query(db, CONFIRM, checked);
+      await query(db, CONFIRM, { ...checked, classIds: held.classIds });
       return held;
     }
     const json = JSON.stringify(document);

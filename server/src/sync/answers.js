@@ -12,12 +12,15 @@ export function answer(items, verdicts) {
   let room = ANSWERS_SIZE;
   const answered = [];
 
-  const answers = items.map(({ changeId, fingerprint, problem: malformed }) => {
+  const answers = items.flatMap(({ changeId, fingerprint, foreign, problem: malformed }) => {
     if (malformed) return rejected(changeId, malformed);
     const row = stored.get(changeId);
+    // It found no room on disk, so it is not `queued`. With no answer, the phone sends it again.
+    if (!row && foreign) return foreign === 'rejected' ? rejected(changeId, problem('classNotAssigned')) : [];
     // A verdict whose record does not fit in this reply is given the next time that the change is sent.
     if (!row || (row.size && room <= 0)) return { changeId, status: 'queued' };
     if (row.fingerprint !== fingerprint) return rejected(changeId, problem('changeIdReused'));
+    if (row.status === 'unconfirmed') return { changeId, status: 'queued' };
     if (!row.rev) return { changeId, status: row.status, ...row.rejection };
     room -= row.size;
     answered.push(row);

@@ -2,6 +2,9 @@
 
 export const cursorAt = ({ epoch }, position) => `${epoch}.${position}`;
 
+/** Fits no class, so that the pull after it is a reset too. */
+export const RESET_AGAIN = 'reset';
+
 /** Where a pull starts in a class whose newest position is `head.position`. */
 export function readCursor(cursor, head) {
   if (cursor == null) return { since: 0, reset: false };

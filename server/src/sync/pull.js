@@ -1,6 +1,6 @@
 // What is new in each of the caller's classes since her cursors, as one page.
 import { query } from '../database.js';
-import { cursorAt, readCursor } from './cursor.js';
+import { cursorAt, readCursor, RESET_AGAIN } from './cursor.js';
 import { RECORD_COLUMNS, wireRecord } from './wireRecord.js';
 
 /** A teacher's whole year fits in one page: on a slow link, round trips cost more than bytes. */
@@ -21,11 +21,14 @@ const PAGE = `
 /** `stalled`: a class's copy is still incomplete, and this page brings the phone no further. */
 export async function pull(db, { heads, cursors, answered }) {
   const starts = heads.map((head) => startOf(head, cursors[head.id], answered));
-  const behind = starts.filter(({ head, since, known }) => head.position - since > known.size);
+  const behind = starts.filter(
+    ({ head, since, known, early }) => !early && head.position - since > known.size,
+  );
   const rows = await readPage(db, behind);
 
   const pages = starts.map((start) => {
-    const { head, since, reset, known } = start;
+    const { head, since, reset, known, early } = start;
+    if (early) return { classId: head.id, reset, records: [], cursor: RESET_AGAIN, more: true };
     const read = rows.filter(({ classId }) => classId === head.id);
     const reached = behind.includes(start) ? (read.at(-1)?.position ?? since) : head.position;
     return {
@@ -43,13 +46,22 @@ export async function pull(db, { heads, cursors, answered }) {
   };
 }
 
-/** `known` holds the positions that this request's answers carry. A reset leaves nothing out. */
+/**
+ * `known` holds the positions that this request's answers carry. A reset leaves nothing out. It is `early` while
+ * a restored copy has not caught up: its records would put the backup's older ones over the phone's.
+ */
 function startOf(head, cursor, answered) {
   const { since, reset } = readCursor(cursor, head);
   const carried = reset
     ? []
     : answered.filter(({ classId, position }) => classId === head.id && position > since);
-  return { head, since, reset, known: new Set(carried.map(({ position }) => position)) };
+  return {
+    head,
+    since,
+    reset,
+    early: reset && !head.complete,
+    known: new Set(carried.map(({ position }) => position)),
+  };
 }
 
 function readPage(db, behind) {

@@ -11,9 +11,21 @@ import { syncRecords } from './syncRecords.js';
 const holdsTag = (request, tag) => request.get('If-None-Match')?.includes(tag);
 
 export function syncRoutes(parts, guards) {
-  const callOf = ({ session, log }) => ({ session, log, deadline: startDeadline(parts.timing.deadlineMs) });
+  const { clock, timing } = parts;
+
+  function noteArrival(request, _response, next) {
+    request.sinceArrival = startDeadline(clock, timing.deadlineMs);
+    next();
+  }
+
+  // The wait behind other requests counts. Half is always left, or a slow upload would only ever be `queued`.
+  function callOf({ session, log, sinceArrival }) {
+    const deadline = startDeadline(clock, Math.max(sinceArrival.leftMs(), timing.deadlineMs / 2));
+    return { session, log, deadline };
+  }
 
   return Router()
+    .use(noteArrival)
     .post('/sync/records', guards.signedIn, jsonBody(LIMITS.bodyBytes), async (request, response) => {
       const { body } = request;
       if (body?.changes?.length > LIMITS.changesPerRequest) {

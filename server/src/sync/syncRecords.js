@@ -1,5 +1,4 @@
 // One sync: store the phone's changes, deliver them while there is time, answer each, and pull.
-import { waitAtMost } from '../deadline.js';
 import { deliver } from '../delivery/deliver.js';
 import { SchoolOutageError } from '../errors.js';
 import { answer } from './answers.js';
@@ -31,5 +30,5 @@ function deliverInTime(parts, { deadline, log }, { reference, changeIds, refresh
   const { classIds } = reference.copy;
   const order = { classIds, changeIds, references: [reference], refresh, deadline, log };
   const ended = parts.background.run(() => deliver(parts, order), log);
-  return waitAtMost(deadline.leftMs(), ended);
+  return deadline.waitFor(ended);
 }

@@ -27,8 +27,10 @@ export const callsTo = ({ school }, name) => school.calls.filter(({ call }) => c
 
 export const statusesOf = ({ answers }) => answers.map(({ status, code }) => code ?? status);
 
+const UNDECIDED = "select from changes where status in ('queued', 'unconfirmed')";
+
 export const untilQueueIsEmpty = ({ database }) =>
-  until(async () => (await database.query("select from changes where status = 'queued'")).length === 0);
+  until(async () => (await database.query(UNDECIDED)).length === 0);
 
 export function recordLogs() {
   const lines = [];
