@@ -58,8 +58,7 @@ test.describe('a weighted mean', () => {
     await app.goOffline();
     await app.open(`${SHEET}?studentId=s3`);
     await expect(dialog).toContainText('4,333… arredonda para 4,5');
-    await field(page, 'Ajuste').fill('6,3');
-    await expect(dialog).toContainText('Use passos de 0,5: 6,0 ou 6,5.');
+
     await field(page, 'Ajuste').fill('6');
     await button(dialog, 'Salvar').click();
     await expect(dialog).toContainText('Escreva o motivo do ajuste.');
@@ -67,10 +66,14 @@ test.describe('a weighted mean', () => {
     await expect(line(page, 'Cecília')).toContainText(/4,5.*Falta salvar/);
     await expect(button(page, 'Enviar ao sistema escolar')).toBeHidden();
 
+    await expect(shown(page, 'Rascunho guardado')).toBeVisible();
     await app.restart(`${SHEET}?complete=1`);
     await expect(shown(page, 'Recuperamos o que você tinha começado')).toBeVisible();
     await line(page, 'Cecília').click();
     await expect(field(page, 'Ajuste')).toHaveValue('6,0');
+    await field(page, 'Ajuste').fill('6,3');
+    await expect(dialog).toContainText('Use passos de 0,5: 6,0 ou 6,5.');
+    await field(page, 'Ajuste').fill('6');
     await field(page, 'Motivo do ajuste').fill('Conselho de classe');
     await button(dialog, 'Salvar').click();
     await expect(dialog.getByRole('group', { name: 'Incompletos' })).toContainText('Bernardo Klein');

@@ -7,6 +7,7 @@ import { space } from '../theme.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
+import { Text } from '../ui/Text.jsx';
 import { rowsAwaiting } from './review.js';
 
 /** `chain` is given where she types grades down the list. */
@@ -16,7 +17,10 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
     return (
       <Footer>
         <StorageNotice draft={draft} />
-        {chain && <NextButton chain={chain} style={layout.grow} />}
+        <Text kind="small" style={styles.status}>
+          {draft.status === 'kept' && t('common.draft.kept')}
+        </Text>
+        {chain && <NextButton chain={chain} />}
         <Button key="save" label={t('common.save')} onPress={onSave} style={layout.grow} />
       </Footer>
     );
@@ -50,4 +54,7 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
   );
 }
 
-const styles = StyleSheet.create({ step: { alignSelf: 'stretch', paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({
+  status: { flex: 1, minWidth: 66 },
+  step: { alignSelf: 'stretch', paddingHorizontal: space.xs },
+});
