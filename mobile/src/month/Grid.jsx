@@ -27,7 +27,6 @@ export function Grid({ students, columns, form, onCell, onColumn }) {
   const tapCell = useSteady(onCell);
   const tapColumn = useSteady(onColumn);
 
-  const drawn = columns.slice(across.from, across.to);
   const left = nameWidth + across.from * size;
   const frames = {
     sheet: { width: nameWidth + columns.length * size },
@@ -36,6 +35,7 @@ export function Grid({ students, columns, form, onCell, onColumn }) {
     cells: { paddingLeft: left, paddingTop: down.from * size },
     names: [styles.pinned, { width: nameWidth }, pinned],
   };
+  const drawn = columns.slice(across.from, across.to);
 
   return (
     <Animated.ScrollView

@@ -144,7 +144,7 @@ function Count({ toSave, blank }) {
 
 const styles = StyleSheet.create({
   // Notices scroll in their own space, so that on a small phone they never push the grid out of sight.
-  above: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  above: { flexGrow: 0, flexShrink: 0, maxHeight: '34%' },
   notices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   count: { flexGrow: 1, flexBasis: 130 },
 });
