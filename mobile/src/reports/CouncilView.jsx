@@ -15,7 +15,7 @@ export function CouncilView({ report, header }) {
   const width = gradeWidth(rule);
   const worded = (warnings) => warnings.map((warning) => warningText(texts, rule, warning));
   const columns = [
-    { title: t('reports.council.warnings'), width: 62 },
+    { title: t('reports.council.warnings'), width: 48 },
     { title: t('reports.results.result'), width },
     ...attendanceColumns(texts),
     { title: t('reports.council.yearPercent'), width: 78 },

@@ -24,6 +24,8 @@ export function BarChart({ label, bars, min = 0, max, reference }) {
   const slot = 100 / bars.length;
   const width = Math.min(slot * 0.7, WIDEST_BAR);
   const yOf = (value) => BASE - (BASE - TOP) * Math.min(1, Math.max(0, (value - min) / (max - min || 1)));
+  const topOf = ({ value }) => (value === null ? BASE : yOf(value));
+  const middleOf = (index) => slot * (index + 0.5);
   const withFigures = lettersIn(bars.map((bar) => bar.text)) <= MAX_FIGURE_LETTERS;
   const labelEvery = Math.ceil(lettersIn(bars.map((bar) => bar.label)) / MAX_LABEL_LETTERS);
   const isLabelled = (index) =>
@@ -33,24 +35,17 @@ export function BarChart({ label, bars, min = 0, max, reference }) {
   return (
     <View accessible role="img" aria-label={spoken.filter(Boolean).join('; ')}>
       <Svg width="100%" height={HEIGHT}>
-        {bars.map((bar, index) => {
-          const middle = slot * (index + 0.5);
-          const y = bar.value === null ? BASE : yOf(bar.value);
-          return (
-            <Fragment key={index}>
-              <Rect
-                x={percent(middle - width / 2)}
-                y={y}
-                width={percent(width)}
-                height={BASE - y}
-                rx={2}
-                fill={colors[bar.tone ?? 'navy']}
-              />
-              {withFigures && <Caption x={middle} y={y - 4} color="text" text={bar.text} />}
-              {isLabelled(index) && <Caption x={middle} y={HEIGHT - 4} color="quiet" text={bar.label} />}
-            </Fragment>
-          );
-        })}
+        {bars.map((bar, index) => (
+          <Rect
+            key={index}
+            x={percent(middleOf(index) - width / 2)}
+            y={topOf(bar)}
+            width={percent(width)}
+            height={BASE - topOf(bar)}
+            rx={2}
+            fill={colors[bar.tone ?? 'navy']}
+          />
+        ))}
         <Line x1="0%" x2="100%" y1={BASE} y2={BASE} stroke={colors.outline} />
         {reference?.value !== undefined && (
           <Dashes x1="0%" x2="100%" y1={yOf(reference.value)} y2={yOf(reference.value)} />
@@ -63,6 +58,17 @@ export function BarChart({ label, bars, min = 0, max, reference }) {
             y2={BASE}
           />
         )}
+        {bars.map((bar, index) => {
+          const figure = { x: middleOf(index), y: topOf(bar) - 4, text: bar.text };
+          return (
+            <Fragment key={index}>
+              {/* A white copy beneath keeps the dashed line from striking the figure through. */}
+              {withFigures && <Caption {...figure} color="card" stroke={colors.card} strokeWidth={5} />}
+              {withFigures && <Caption {...figure} color="text" />}
+              {isLabelled(index) && <Caption x={figure.x} y={HEIGHT - 4} color="quiet" text={bar.label} />}
+            </Fragment>
+          );
+        })}
       </Svg>
       {reference && (
         <View style={[layout.line, styles.key]}>
@@ -80,7 +86,7 @@ export function BarChart({ label, bars, min = 0, max, reference }) {
 
 const Dashes = (ends) => <Line stroke={colors.gold} strokeWidth={2} strokeDasharray="5 3" {...ends} />;
 
-function Caption({ x, y, color, text }) {
+function Caption({ x, y, color, text, ...outline }) {
   return (
     <SvgText
       x={percent(x)}
@@ -89,6 +95,8 @@ function Caption({ x, y, color, text }) {
       fontFamily={fonts.regular}
       fontSize={11}
       fill={colors[color]}
+      strokeLinejoin="round"
+      {...outline}
     >
       {text}
     </SvgText>
