@@ -10,6 +10,7 @@ import { Text } from '../ui/Text.jsx';
 import { useToast } from '../ui/Toast.jsx';
 import { OpenStudent } from './OpenStudent.jsx';
 import { ComputedLine, EnteredLine } from './ResultLine.jsx';
+import { hasAnyResult } from './review.js';
 import { ReviewDialog } from './ReviewDialog.jsx';
 import { SheetFooter } from './SheetFooter.jsx';
 import { SheetHeader } from './SheetHeader.jsx';
@@ -26,7 +27,7 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
     opening,
   );
   const [openId, setOpenId] = useState(asked.studentId);
-  const [step, setStep] = useState(asked.step);
+  const [step, setStep] = useState(hasAnyResult(sheet) ? asked.step : null);
   const chain = useFieldChain(
     sheet.rows.map(({ standing }) => standing.student),
     (student) => isEnrolledOn(student, period.endDate),

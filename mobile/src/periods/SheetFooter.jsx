@@ -8,7 +8,7 @@ import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
-import { rowsAwaiting } from './review.js';
+import { hasAnyResult, rowsAwaiting } from './review.js';
 
 /** `chain` is given where she types grades down the list. */
 export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
@@ -30,7 +30,8 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
   if (toSubmit.length === 0) return null;
   const toComplete = rowsAwaiting(sheet, 'complete').length > 0;
   const again = toSubmit.every(({ state }) => state === 'rejected');
-  const blank = sheet.rows.every(({ standing }) => standing.value === null);
+  // A step taken while an earlier save is still being written would be dropped without a word.
+  const disabled = draft.status === 'saving' || !hasAnyResult(sheet);
   return (
     <Footer>
       <StorageNotice draft={draft} />
@@ -38,7 +39,7 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
         <Button
           look="outline"
           label={t('periods.complete.action')}
-          disabled={blank}
+          disabled={disabled}
           onPress={() => onStep('complete')}
           style={[layout.half, styles.step]}
         />
@@ -46,7 +47,7 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
       <Button
         look={toComplete ? 'solid' : 'gold'}
         label={t(again ? 'periods.submit.again' : 'periods.submit.action')}
-        disabled={blank}
+        disabled={disabled}
         onPress={() => onStep('submit')}
         style={[layout.half, styles.step]}
       />

@@ -11,6 +11,8 @@ const STEPS = {
 export const rowsAwaiting = (sheet, step) =>
   sheet.rows.filter(({ state }) => STEPS[step].from.includes(state));
 
+export const hasAnyResult = (sheet) => sheet.rows.some(({ standing }) => standing.value !== null);
+
 const CONCERNS = {
   needsOverride: ({ standing }) => standing.needsOverride,
   // One who left with no grade to miss is nothing for her to chase.
