@@ -56,14 +56,16 @@ export function AchievementView({ report, header }) {
 function columnsOf({ t, format }, { classroom, parts }) {
   const width = gradeWidth(classroom.rule);
   const periodName = ({ period }) => (parts.length > 1 ? period.name : undefined);
-  const column = (title, detail) => ({ title, detail, width, label: dotted(title, detail) });
+  const column = (title, detail) => ({
+    title,
+    detail,
+    width: Math.max(width, TITLE_WIDTH),
+    label: dotted(title, detail),
+  });
   return [
-    ...parts.map((part) => column(periodName(part) ?? t('reports.results.result'))),
+    ...parts.map((part) => ({ title: periodName(part) ?? t('reports.results.result'), width })),
     ...parts.flatMap((part) => [
-      ...part.assessments.map(({ title, date }) => ({
-        ...column(title, format.day(date)),
-        width: Math.max(width, TITLE_WIDTH),
-      })),
+      ...part.assessments.map(({ title, date }) => column(title, format.day(date))),
       ...part.workings.map((field) => column(t(`periods.value.${field}`), periodName(part))),
     ]),
   ];
