@@ -55,10 +55,8 @@ export function copyProblems(classroom, copy) {
   return { ...problems, date: copy.periodId === null ? problem('dateInNoPeriod') : periodId };
 }
 
-/** Among a class's assessments, one that the copy would repeat: the same title in the same period. */
-export const twinOf = (copy, assessments) =>
-  assessments.find(({ periodId, title }) => periodId === copy.periodId && sameWords(title, copy.title)) ??
-  null;
+/** Two assessments of one class repeat each other when they have the same title in the same period. */
+export const areTwins = (a, b) => a.periodId === b.periodId && sameWords(a.title, b.title);
 
 /** The class's lesson day closest to `date`, the later of two. It never leaves the period of `date`. */
 export function nearestLessonDay(classroom, date) {

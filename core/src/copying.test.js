@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aClassroom, anAssessment } from '../test/builders.js';
-import { areParallel, carriedSkills, copyOf, copyProblems, nearestLessonDay, twinOf } from './index.js';
+import { areParallel, areTwins, carriedSkills, copyOf, copyProblems, nearestLessonDay } from './index.js';
 
 const from = aClassroom();
 const weighted = aClassroom({ rule: { weighted: true, formula: 'weightedMean' } });
@@ -68,8 +68,8 @@ test('another component gets only the skills that it lists', () => {
 test('a twin has the same title in the same period', () => {
   const data = copy({ title: 'Prova de frações' }, from);
   const twin = anAssessment('x', { title: ' prova  de FRACOES', date: '2026-04-09' });
-  assert.equal(twinOf(data, [twin]), twin);
-  assert.equal(twinOf(data, [{ ...twin, periodId: 'p2' }]), null);
+  assert.equal(areTwins(data, twin), true);
+  assert.equal(areTwins(data, { ...twin, periodId: 'p2' }), false);
 });
 
 test('the nearest lesson day stays in the period', () => {

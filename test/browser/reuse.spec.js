@@ -183,6 +183,9 @@ test.describe('with a class of another calendar and rule', () => {
     await first.getByRole('textbox', { name: 'Peso' }).pressSequentially('2,5');
     await expect(shown(page, 'Falta ajustar 1: Turma 102')).toBeVisible();
     await expect(button(page, 'Copiar')).toBeDisabled();
+    await button(second, /^Data:/).click();
+    await button(page.getByRole('dialog'), /, 14 de maio,/).click();
+    await expect(second).toContainText('qui., 14/05 · 1º semestre');
     await button(second, 'Não copiar').click();
     await button(page, 'Copiar').click();
     await expect(shown(page, 'Copiado para 1 turma.')).toBeVisible();

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
+import { useClassroom } from '../data/reads.js';
 import { DASH } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -61,9 +62,8 @@ export function CopyFields({ copy: { target, data, problems }, all, mend, onChan
         />
       )}
       {picking && (
-        <SchoolDayDialog
-          title={target.name}
-          classroom={target}
+        <DayDialog
+          classId={target.id}
           date={data.date}
           onPick={(date) => onChange({ date })}
           onClose={() => setPicking(false)}
@@ -71,6 +71,12 @@ export function CopyFields({ copy: { target, data, problems }, all, mend, onChan
       )}
     </View>
   );
+}
+
+// A target holds only the outline of its calendar; the dialog also names the holidays.
+function DayDialog({ classId, ...dialog }) {
+  const classroom = useClassroom(classId);
+  return classroom ? <SchoolDayDialog title={classroom.name} classroom={classroom} {...dialog} /> : null;
 }
 
 const styles = StyleSheet.create({ fields: { gap: space.sm, paddingBottom: space.sm } });

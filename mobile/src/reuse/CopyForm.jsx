@@ -1,6 +1,6 @@
 // Copying to other classes: parallel ones first, each with the copies that it would get.
 import { areParallel } from '@caderneta/core';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { classTitle } from '../classes/wording.js';
 import { dotted } from '../i18n/format.js';
@@ -17,14 +17,26 @@ import { targetsOf } from './copies.js';
 import { CopyLine, factsText } from './CopyLine.jsx';
 import { useCopies } from './useCopies.js';
 
+// About a screenful of classes and copies. The rest are drawn after the first paint.
+const FIRST_LINES = 8;
+
 /** `source` is as planCopies takes it, with `period` when a whole plan is copied. `others` are class rows. */
 export function CopyForm({ source, others }) {
   const { t } = useTexts();
   const { ticked, copies, mends, current, tick, mend, save } = useCopies(source, others);
+  const firstPaint = useDeferredValue(!copies, true);
   if (!copies) return <Spinner />;
 
   const parallel = others.filter((row) => areParallel(source.classroom, row));
-  const groups = { parallel, others: others.filter((row) => !parallel.includes(row)) };
+  const lines = [...parallel, ...others.filter((row) => !parallel.includes(row))].flatMap((row) => [
+    row,
+    ...copies.filter(({ target }) => target.id === row.id),
+  ]);
+  const drawn = firstPaint ? lines.slice(0, FIRST_LINES) : lines;
+  const groups = {
+    parallel: parallel.filter((row) => drawn.includes(row)),
+    others: others.filter((row) => drawn.includes(row) && !parallel.includes(row)),
+  };
   const inState = (wanted) => copies.filter(({ state }) => state === wanted);
   const [fitting, misfits] = [inState('fits'), inState('misfit')];
 
@@ -32,7 +44,7 @@ export function CopyForm({ source, others }) {
     <View key={row.id} role="group" aria-label={classTitle(row)}>
       <ClassChoice row={row} checked={ticked.includes(row.id)} onTick={tick} />
       {copies
-        .filter(({ target }) => target.id === row.id)
+        .filter((copy) => copy.target.id === row.id && drawn.includes(copy))
         .map((copy) => (
           <CopyLine
             key={copy.id}

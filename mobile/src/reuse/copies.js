@@ -1,27 +1,39 @@
 // The copies of some assessments for other classes: what each would be, what stops it, and saving them all.
-import { copyOf, copyProblems, parseWeight, twinOf } from '@caderneta/core';
+import { areTwins, copyOf, copyProblems, parseWeight } from '@caderneta/core';
 import { v5 as uuidV5 } from 'uuid';
 import { anySetAside, saveEdits } from '../db/edits.js';
 import { readEntries } from '../db/records.js';
-import { readClassroom } from '../db/reference.js';
+import { CLASS, rowsOfClass } from '../db/reference.js';
 
 const COPY_NAMESPACE = 'b3a7e0d4-51c9-4f6a-8d12-7c40e95f2a68';
 
 // Derived, so that a renamed copy is still recognised, and two phones that both copy make one record.
 const copyIdOf = (assessment, target) => uuidV5(JSON.stringify([assessment.id, target.id]), COPY_NAMESPACE);
 
-/** The classrooms of these ids, each with its assessments' `entries`, deleted ones included. */
+const SLOTS_BY_SCHOOL_DAY = `json((SELECT json_group_object(data ->> 'date', slots) FROM calendar_days
+  WHERE teacher_id = $teacher AND class_id = class.id AND data ->> 'isSchoolDay'))`;
+
+/**
+ * As much of these classrooms as a copy needs (no students, and only the slots of each school day), each with
+ * its assessments' `entries`, deleted ones included.
+ */
 export async function readTargets(store, classIds) {
-  const targets = await Promise.all(
-    classIds.map(async (classId) => {
-      const [classroom, entries] = await Promise.all([
-        readClassroom(store, classId),
-        readEntries(store, classId, 'assessment'),
-      ]);
-      return classroom && { ...classroom, entries };
-    }),
-  );
-  return targets.filter(Boolean);
+  const [rows, ...entries] = await Promise.all([
+    store.list(
+      `SELECT json_set(${CLASS}, '$.periods', ${rowsOfClass('periods')}, '$.days', ${SLOTS_BY_SCHOOL_DAY}) AS item
+       FROM classes class WHERE teacher_id = $teacher AND id IN (SELECT value FROM json_each($classIds))
+       ORDER BY position`,
+      { classIds },
+    ),
+    ...classIds.map((classId) => readEntries(store, classId, 'assessment')),
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    days: Object.fromEntries(
+      Object.entries(row.days).map(([date, slots]) => [date, { isSchoolDay: true, slots }]),
+    ),
+    entries: entries[classIds.indexOf(row.id)],
+  }));
 }
 
 /**
@@ -31,12 +43,8 @@ export async function readTargets(store, classIds) {
  * the fresh id of a copy that she wants beside its twin.
  */
 export function planCopies({ classroom, assessments, all }, targets, mends) {
-  return targets.flatMap((target) => {
-    // A copy repeats its own original, and no other assessment that has the same title.
-    const copyIds = new Set(target.entries.length > 0 ? all.map((each) => copyIdOf(each, target)) : []);
-    const own = target.entries.flatMap(({ key, data }) => (data && !copyIds.has(key) ? data : []));
-
-    return assessments.map((assessment) => {
+  return targets.flatMap((target) =>
+    assessments.map((assessment) => {
       const id = copyIdOf(assessment, target);
       const { skip, againAs, weight: typed, ...changes } = mends[id] ?? {};
       const weight = typed === undefined ? null : parseWeight(typed);
@@ -47,7 +55,7 @@ export function planCopies({ classroom, assessments, all }, targets, mends) {
       });
       const problems = { ...copyProblems(target, data), ...(weight?.error && { weight: weight.error }) };
       const earlier = target.entries.find(({ key }) => key === id);
-      const twin = earlier?.data ?? twinOf(data, own);
+      const twin = earlier?.data ?? twinByTitle(data, target, all);
       const basedOn = earlier && !againAs ? earlier.basedOn : [];
       return {
         id,
@@ -58,8 +66,14 @@ export function planCopies({ classroom, assessments, all }, targets, mends) {
         twin,
         state: stateOf(problems, skip || (twin && !againAs)),
       };
-    });
-  });
+    }),
+  );
+}
+
+/** An earlier copy repeats its own original, and no other assessment that has the same title. */
+function twinByTitle(copy, target, originals) {
+  const isCopy = (key) => originals.some((each) => copyIdOf(each, target) === key);
+  return target.entries.find(({ key, data }) => data && areTwins(copy, data) && !isCopy(key))?.data ?? null;
 }
 
 function stateOf(problems, skipped) {
