@@ -95,7 +95,7 @@ test('a sync under the grid keeps her marks, and says which can no longer be sav
   await expect.poll(() => school.record(lessonOn('2026-04-14'))?.data.marks.s1).toBe('absent');
   await app.restart('/classes/c1/month');
   await button(page, 'Descartar essas marcações').click();
-  await expect(shown(page, /^As marcações de/)).toBeHidden();
+  await expect(shown(page, /^(As marcações de|Recuperamos)/)).toHaveCount(0);
   await head(page, '07/04', 'chamada feita').click();
   await button(page, 'Abrir a chamada').click();
   await expect(page.getByRole('textbox', { name: 'Conteúdo da aula' })).toHaveValue('Da secretaria');
