@@ -1,22 +1,23 @@
 // Contents that a lesson can take over: this class's last one, and those that parallel classes had around its date.
 import { areParallel, carriedSkills, daysBetween, lessonKey } from '@caderneta/core';
 import { groupsOf } from '../db/identity.js';
+import { entriesWhere } from '../db/records.js';
 import { readClasses } from '../db/reference.js';
 
 const MAX_SUGGESTIONS = 6;
 // Two double lessons: a parallel class may be a lesson ahead.
 const LOOK_BACK = 4;
 
+const WRITTEN = `class_id = $classId AND kind = 'lesson' AND trim(data ->> 'content') <> ''`;
+const BEFORE = `${entriesWhere(`${WRITTEN} AND key < $key`)} ORDER BY key DESC`;
+const FROM = `${entriesWhere(`${WRITTEN} AND key >= $key`)} ORDER BY key`;
+
+// Through the `entries` view, SQLite would read and sort the class's whole year to find the last few.
 const readWritten = (store, range, params) =>
   store.list(
-    `SELECT json_remove(data, '$.marks', '$.notes') AS item, key FROM entries
-     WHERE teacher_id = $teacher AND class_id = $classId AND kind = 'lesson' AND trim(data ->> 'content') <> ''
-       AND ${range} LIMIT $limit`,
+    `SELECT json_remove(data, '$.marks', '$.notes') AS item FROM (SELECT key, data FROM ${range} LIMIT $limit)`,
     params,
   );
-
-const BEFORE = 'key < $key ORDER BY key DESC';
-const FROM = 'key >= $key ORDER BY key';
 
 async function readAround(store, classroom, source, date) {
   const where = { classId: source.id, key: date };
