@@ -1,7 +1,7 @@
 // Each form of assessment the whole way: planned and graded offline, accepted by the school system, and then
 // the same on a second phone.
-import { AxeBuilder } from '@axe-core/playwright';
 import { smallWorld } from '../../dev/sample/index.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { conceptOf, gradeOf, heldResults, saveToList } from './support/grading.js';
 import { button, goBack, shown } from './support/screens.js';
@@ -39,11 +39,6 @@ async function openAssessments(page) {
   await button(page, 'Avaliações').click();
 }
 
-async function seriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-}
-
 for (const [form, { values, enter, shows, showsComputed }] of Object.entries(FORMS)) {
   async function forEachStudent(page, step) {
     for (const [index, name] of students.entries()) await step(page, name, values[index]);
@@ -69,7 +64,7 @@ for (const [form, { values, enter, shows, showsComputed }] of Object.entries(FOR
       await forEachStudent(page, enter);
       // A message that is fading out has no steady contrast.
       await expect(page.getByText('Avaliação salva.')).toHaveCount(0);
-      expect(await seriousFaults(page)).toEqual([]);
+      await expectAccessible(page);
 
       if (showsComputed) await button(page, 'Concluir resultados do período').click();
       else {

@@ -1,7 +1,7 @@
 // The month as a grid, from the screen to the school system.
-import { AxeBuilder } from '@axe-core/playwright';
 import { lessonRecord, marksFor } from '../../dev/sample/index.js';
 import { aprilWorld, FRIDAY_NIGHT, lessonOn } from './support/april.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, shown } from './support/screens.js';
 
@@ -62,7 +62,7 @@ test('several days are caught up and corrected offline, and one Save writes only
 
   await app.restart('/classes/c1/month');
   await expect(shown(page, /^Recuperamos o que você tinha começado/)).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   await button(page, 'Salvar').click();
   await expect(shown(page, '3 aulas salvas.')).toBeVisible();
   await app.goOnline();

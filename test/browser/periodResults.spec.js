@@ -1,7 +1,7 @@
 // Period results and the year, as she uses them: offline first, then to the school system's verdict.
-import { AxeBuilder } from '@axe-core/playwright';
 import { addDays, localDate } from '@caderneta/core';
 import { assessmentId, periodResultRecord, resultRecord, smallWorld } from '../../dev/sample/index.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goBack, shown } from './support/screens.js';
 
@@ -11,11 +11,6 @@ const SHEET = '/classes/c1/period-results';
 const line = (page, name) => button(page.getByRole('main'), new RegExp(name));
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const held = (school, studentId, classId) => school.record(periodResultRecord({ studentId, classId }))?.data;
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 async function submit(page, action = 'Enviar ao sistema escolar') {
   await button(page, action).click();

@@ -1,9 +1,9 @@
 // Reports and Export, offline: on screen, and the files that reach the share sheet.
-import { AxeBuilder } from '@axe-core/playwright';
 import { read, utils } from 'xlsx';
 import { lessonRecord, marksFor, periodResultRecord } from '../../dev/sample/index.js';
 import { LONG_TEXT, rowsOf } from '../reports/support.js';
 import { aprilWorld, FRIDAY_NIGHT } from './support/april.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goBack, markOf, saveRollCall, shown } from './support/screens.js';
 
@@ -12,11 +12,6 @@ const rowOf = (page, name) => page.getByRole('listitem', { name });
 const middleOf = (element) => element.boundingBox().then(({ x, width }) => x + width / 2);
 const firstSheet = ({ bytes }) =>
   utils.sheet_to_json(Object.values(read(bytes).Sheets)[0], { header: 1, defval: null });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude('#print-frame').analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 test.beforeEach(async ({ app, page }) => {
   await page.clock.setSystemTime(FRIDAY_NIGHT);

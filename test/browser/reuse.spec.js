@@ -1,7 +1,7 @@
 // Nothing typed twice: contents taken from other lessons, curriculum skills, and assessments copied to other classes.
-import { AxeBuilder } from '@axe-core/playwright';
 import { lessonRecord } from '../../dev/sample/index.js';
 import { aprilWorld, FRIDAY, FRIDAY_NIGHT, lessonOn } from './support/april.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, openRollCall, saveRollCall, shown } from './support/screens.js';
 
@@ -21,7 +21,6 @@ const exam = {
   skills: ['EX-01'],
 };
 
-const violationsOn = async (page) => (await new AxeBuilder({ page }).analyze()).violations;
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
 
 test.beforeEach(async ({ page, app }) => {
@@ -70,7 +69,7 @@ test.describe('in the roll call', () => {
     await page.getByRole('textbox', { name: 'Buscar por código ou palavra' }).fill('ANGULO');
     await expect(page.getByRole('checkbox')).toHaveCount(1);
     await checkbox(page, /^EX-02/).click();
-    expect(await violationsOn(page)).toEqual([]);
+    await expectAccessible(page);
     await button(page, 'Pronto').click();
     await saveRollCall(page);
 
@@ -91,7 +90,7 @@ test.describe('in the roll call', () => {
       'Prova de frações: 28/04',
     ])
       await expect(shown(page, text)).toBeVisible();
-    expect(await violationsOn(page)).toEqual([]);
+    await expectAccessible(page);
     await page.getByRole('tab', { name: 'A trabalhar' }).click();
     await expect(shown(page, /^EX-0/)).toHaveText(['EX-03']);
 
@@ -176,7 +175,7 @@ test.describe('with a class of another calendar and rule', () => {
     for (const text of ['não é um dia letivo', 'Escolha um dos instrumentos', 'Digite o peso.'])
       await expect(first).toContainText(text);
     await expect(second).toContainText('Esta data não fica em nenhum período da turma.');
-    expect(await violationsOn(page)).toEqual([]);
+    await expectAccessible(page);
 
     await button(first, 'Passar para qua., 29/04').click();
     await first.getByRole('combobox', { name: 'Instrumento' }).selectOption('Teste');

@@ -1,7 +1,7 @@
 // To do: each kind of row opens the place where it is fixed, and leaves the list once it is.
-import { AxeBuilder } from '@axe-core/playwright';
 import { assessmentId, lessonRecord, marksFor } from '../../dev/sample/index.js';
 import { aprilWorld, FRIDAY, FRIDAY_NIGHT, lessonOn } from './support/april.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goBack, markOf, shown } from './support/screens.js';
 
@@ -40,7 +40,7 @@ test.describe('near the end of a period', () => {
     await expect(rowsOf(page, 'Chamadas em aberto')).toHaveAccessibleName(
       'Turma 101 · qui., 16/04 Aulas 1 e 2',
     );
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await expectAccessible(page);
     await rowsOf(page, 'Chamadas em aberto').tap();
     await markOf(page, 'Bernardo Klein', 'Falta').tap();
     await button(page, 'Salvar').tap();

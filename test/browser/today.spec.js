@@ -1,7 +1,7 @@
 // Today, at the top of Classes: the day's lessons, and how few taps their roll calls take.
-import { AxeBuilder } from '@axe-core/playwright';
 import { lessonRecord, marksFor } from '../../dev/sample/index.js';
 import { aprilWorld, FRIDAY, FRIDAY_NIGHT, lessonOn } from './support/april.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { button, goBack, markOf, shown } from './support/screens.js';
 
@@ -83,7 +83,7 @@ test('at night she catches up on the day, and looks at its neighbours', async ({
 
   await test.step('a student came only to the second lesson', async () => {
     await expect(visits(page).last()).toContainText('Turma 301Noite · 2 aulasFazer chamada');
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await expectAccessible(page);
     await takeRollCall(page);
     await button(page, 'Cecília Prates').tap();
     await markOf(page, 'Aula 1', 'Falta').tap();
