@@ -57,13 +57,16 @@ export async function up(knex) {
       table.jsonb('data').comment('Cleared once accepted, when the record holds it.');
       table.integer('size').notNullable();
       table.text('fingerprint').notNullable();
-      table.enu('status', ['queued', 'ok', 'rejected', 'conflict']).notNullable();
+      table.enu('status', ['unconfirmed', 'queued', 'ok', 'rejected', 'conflict']).notNullable();
       table.jsonb('rejection');
       table.bigInteger('expected_version').comment('Set before the first call: marks the change as sent.');
       table.integer('failures').notNullable().defaultTo(0);
       table.timestamp('retry_at').notNullable();
       table.timestamp('received_at').notNullable().defaultTo(knex.fn.now());
-      table.index(['class_id'], 'changes_queued', { predicate: knex.whereRaw("status = 'queued'") });
+      const index = (name, column, where) => table.index([column], name, { predicate: knex.whereRaw(where) });
+      index('changes_queued', 'class_id', "status = 'queued'");
+      index('changes_unconfirmed', 'teacher_id', "status = 'unconfirmed'");
+      index('changes_not_assigned', 'teacher_id', "rejection ->> 'code' = 'classNotAssigned'");
     })
     .raw('create sequence arrivals owned by changes.arrival');
 }

@@ -18,7 +18,7 @@ CREATE TABLE public.changes (
     failures integer DEFAULT 0 NOT NULL,
     retry_at timestamp with time zone NOT NULL,
     received_at timestamp with time zone DEFAULT CURRENT_TIMESTAMP NOT NULL,
-    CONSTRAINT changes_status_check CHECK ((status = ANY (ARRAY['queued'::text, 'ok'::text, 'rejected'::text, 'conflict'::text])))
+    CONSTRAINT changes_status_check CHECK ((status = ANY (ARRAY['unconfirmed'::text, 'queued'::text, 'ok'::text, 'rejected'::text, 'conflict'::text])))
 );
 COMMENT ON COLUMN public.changes.arrival IS 'The request that brought it.';
 COMMENT ON COLUMN public.changes.place IS 'Its place in that request.';
@@ -130,7 +130,9 @@ ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_pkey PRIMARY KEY (token_hash);
 ALTER TABLE ONLY public.sign_in_tries
     ADD CONSTRAINT sign_in_tries_pkey PRIMARY KEY (key);
+CREATE INDEX changes_not_assigned ON public.changes USING btree (teacher_id) WHERE ((rejection ->> 'code'::text) = 'classNotAssigned'::text);
 CREATE INDEX changes_queued ON public.changes USING btree (class_id) WHERE (status = 'queued'::text);
+CREATE INDEX changes_unconfirmed ON public.changes USING btree (teacher_id) WHERE (status = 'unconfirmed'::text);
 CREATE INDEX records_class_id_position_index ON public.records USING btree (class_id, "position");
 CREATE INDEX sessions_expires_at_index ON public.sessions USING btree (expires_at);
 CREATE INDEX sessions_teacher_id_index ON public.sessions USING btree (teacher_id);
