@@ -56,6 +56,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       eqeqeq: ['error', 'smart'],
+      'import/named': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
