@@ -4,6 +4,8 @@ import { attendancePercent, markOf, percentOf } from './attendance.js';
 import { isInPeriod } from './calendar.js';
 import { isEnrolledOn } from './students.js';
 import { compareText } from './text.js';
+import { isPeriodDue } from './toDo.js';
+import { isUnderWay } from './year.js';
 
 /** The national minimum, in percent. */
 export const MINIMUM_ATTENDANCE = 75;
@@ -78,11 +80,13 @@ function monthAbsences(days, { startDate, endDate }) {
 }
 
 function belowPass(rule, period, standing, today) {
-  if (!standing?.belowPass) return null;
-  const underWay = !period.closed && today <= period.endDate && standing.state === 'draft';
-  const partial = underWay && standing.source === 'computed';
+  // Until it is overridden, a sum with an exemption is low through no fault of the student's.
+  if (!standing?.belowPass || standing.needsOverride) return null;
+  const partial = isUnderWay(period, standing, today) && standing.source === 'computed';
   // Half way through a period, everybody's sum is under the pass mark.
-  return partial && rule.formula === 'sum' ? null : { kind: 'belowPass', value: standing.value, partial };
+  const stillAdding =
+    partial && rule.formula === 'sum' && (standing.incomplete || !isPeriodDue(period, today));
+  return stillAdding ? null : { kind: 'belowPass', value: standing.value, partial };
 }
 
 /**

@@ -37,7 +37,9 @@ function warning(kind, lessons, { period = 0, today = TODAY, grades = [], period
   const [standing] = standingsOf({
     ...context,
     assessments: grades.map((_, i) => anAssessment(`a${i}`)),
-    results: grades.map((grade, i) => aResult(`a${i}`, grade)),
+    results: grades.map((grade, i) =>
+      grade === 'exempt' ? aResult(`a${i}`, null, { exempt: true }) : aResult(`a${i}`, grade),
+    ),
     periodResults,
   });
   return warningsOf({ ...context, student: classroom.students[0], standing }).find(
@@ -159,8 +161,11 @@ test('the pass mark is held against the result that counts', () => {
 test('a sum warns only once it has stopped growing', () => {
   const below = (options) =>
     warning('belowPass', [], { grades: [3], rule: { formula: 'sum' }, ...options })?.value;
-  assert.equal(below({ today: '2026-05-30' }), undefined);
-  assert.equal(below({ today: '2026-05-31' }), 3);
+  assert.equal(below({ today: '2026-05-22' }), undefined);
+  assert.equal(below({ today: '2026-05-23' }), 3, 'the last week, in time for the council');
+  assert.equal(below({ today: '2026-05-30', grades: [3, null] }), undefined);
+  assert.equal(below({ today: '2026-05-31', grades: [3, null] }), 3);
+  assert.equal(below({ today: '2026-05-31', grades: [3, 'exempt'] }), undefined, 'an exemption is no zero');
   assert.equal(below({ periodResults: [aPeriodResult({ computed: 3, state: 'complete' })] }), 3);
 });
 

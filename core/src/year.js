@@ -44,10 +44,12 @@ export function outlookOf(rule, results, weightsLeft) {
   return { status: 'needs', needed: unscale(needed, places) };
 }
 
+/** Whether a result is still partial. */
+export const isUnderWay = (period, standing, today) =>
+  !period.closed && today <= period.endDate && standing.state === 'draft';
+
 function phaseOf(student, period, standing, today) {
-  if (standing?.value != null) {
-    return period.closed || period.endDate < today || standing.state !== 'draft' ? 'finished' : 'underWay';
-  }
+  if (standing?.value != null) return isUnderWay(period, standing, today) ? 'underWay' : 'finished';
   const canCome = !period.closed && isEnrolledDuring(student, period.startDate, period.endDate);
   return canCome ? 'toCome' : 'without';
 }

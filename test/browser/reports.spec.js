@@ -84,6 +84,7 @@ test.describe('in English', () => {
 test.describe('with grades', () => {
   test.use({
     world: aprilWorld({
+      student: { s3: { name: 'Rodrigo Prates', socialName: 'Cecília Prates' } },
       assessments: [
         { date: '2026-04-06', grades: [5.8, 4, 3] },
         { date: '2026-04-14', grades: [6.1, null, 5] },
@@ -116,9 +117,14 @@ test.describe('with grades', () => {
     await expect(rowOf(page, 'Bernardo')).toHaveAccessibleName(/Resultado: 4,0, incompleto, abaixo da média/);
     await expect(shown(page, 'Abaixo da média: 1 de 3')).toBeVisible();
     await expect(shown(page, 'Decisão do conselho')).toBeVisible();
+    await expect(shown(page, /nomes civis/)).toBeInViewport();
     expect((await sharePdf()).html).toContain('Decisão do conselho');
 
     await tab(page, 'Conselho');
+    await expect(shown(page, /nomes civis/)).toBeHidden();
+    await button(page, /Bernardo/).click();
+    await expect(page.getByRole('heading', { name: 'Bernardo Klein' })).toBeVisible();
+    await goBack(page);
     await expect(rowOf(page, 'Bernardo')).toHaveAccessibleName(/Avisos: Resultado parcial 4,0/);
     expect(rowsOf(await sharePdf(), 'Bernardo')[0].at(-1)).toMatch(/^Abaixo da média/);
 
@@ -132,13 +138,17 @@ test.describe('with grades', () => {
       await button(page.getByRole('dialog'), new RegExp(`, ${day} de abril,`)).click();
     }
     await page.getByRole('combobox', { name: 'Período' }).selectOption({ label: 'Escolher datas' });
-    await pick('Até 17/04/2026', 6);
+    await pick('Até 17/04', 6);
     await expect(shown(page, 'Aulas dadas: 1 · Aulas previstas: 10')).toBeVisible();
     expect((await sharePdf()).html).toContain('01/04/2026 a 06/04/2026');
-    await pick('De 01/04/2026', 9);
-    await expect(button(page, 'Até 09/04/2026')).toBeVisible();
+    await pick('De 01/04', 9);
+    await expect(button(page, 'Até 09/04')).toBeVisible();
     await expect(shown(page, 'Nenhuma aula registrada nestas datas.')).toBeVisible();
     await expect(button(page, 'Compartilhar PDF')).toBeDisabled();
+
+    await page.setViewportSize({ width: 320, height: 568 });
+    const lineCount = (tabs) => new Set(tabs.map((each) => each.getBoundingClientRect().top)).size;
+    await expect.poll(() => page.getByRole('tab').evaluateAll(lineCount)).toBe(1);
   });
 });
 

@@ -10,7 +10,7 @@ import {
   resultRecord,
 } from '../../dev/sample/index.js';
 import { spreadOf } from '../../mobile/src/reports/achievement.js';
-import { chosenSpan, periodSpan, withEnd, yearSpan } from '../../mobile/src/reports/span.js';
+import { chosenSpan, firstChoice, periodSpan, withEnd, yearSpan } from '../../mobile/src/reports/span.js';
 import { classWith, rowsIn, rowsOf } from './support.js';
 
 const students = ['Alice', 'Bento', 'Cora'];
@@ -206,7 +206,7 @@ test('a report says so when, and only when, what it covers is not synced', () =>
   assert.deepEqual(warned({ ...periodResultRecord(), syncState: 'pending' }), ['council']);
 });
 
-test('the council’s sheet has the results so far, attendance and warnings', () => {
+test('the council’s sheet has the results so far, their average, attendance and warnings', () => {
   const group = classWith({
     students,
     periods: TWO_PERIODS,
@@ -218,9 +218,39 @@ test('the council’s sheet has the results so far, attendance and warnings', ()
   });
   const pdf = group.pdf('council', yearSpan(group.classroom));
   const [alice] = rowsOf(pdf, 'Alice');
-  assert.deepEqual(alice.slice(2, -1), ['7,0', '4,0', '5', '0', '50,0%', '89,1%']);
+  assert.deepEqual(alice.slice(2, -1), ['7,0', '4,0', '5,5', '5', '0', '50,0%', '89,1%']);
   assert.match(alice.at(-1), /5 dias seguidos.*abaixo de 75%.*abril.*Abaixo da média/);
   assert.equal(rowsOf(pdf, 'Bento')[0].at(-1), '');
+});
+
+test('the results of a period under way are called partial, and a partial sum stays out of the average', () => {
+  const assessments = [
+    { periodId: 'p1', grades: [7] },
+    { periodId: 'p2', grades: [2] },
+  ];
+  const group = classWith({ students, rule: { formula: 'sum' }, periods: TWO_PERIODS, assessments });
+  const [ended, current] = group.classroom.periods.map(periodSpan);
+  for (const type of ['achievement', 'council']) {
+    assert.doesNotMatch(group.pdf(type, ended).html, /em andamento/);
+    assert.match(group.pdf(type, current).html, /2º trimestre em andamento/);
+  }
+  assert.deepEqual(rowsOf(group.pdf('council', current), 'Alice')[0].slice(2, 5), ['7,0', '2,0', '7,0']);
+});
+
+test('a lesson without marks has no roll call, and a month with few lessons is still named', () => {
+  const entries = ['03-30', '03-31', '04-01'].map((day) => lessonRecord({ date: `2026-${day}`, marks: {} }));
+  const group = classWith({ entries });
+  assert.equal(rowsIn(group.pdf('lessons')).at(-1).at(-1), 'Sem chamada');
+  assert.deepEqual(rowsIn(group.pdf('attendance'))[1].slice(1, 3), ['Mar', '04']);
+});
+
+test('dates begin as this month, or after the year as its last; with no periods a report covers the year', () => {
+  const group = classWith({ lessons: 2 });
+  const choiceOn = (today) => Object.values(firstChoice(group.classroom, today));
+  assert.deepEqual(choiceOn('2026-04-17'), ['period:p1', '2026-04-01', '2026-04-17']);
+  assert.deepEqual(choiceOn('2027-01-07'), ['period:p1', '2026-05-01', '2026-05-30']);
+  const bare = { ...group.classroom, periods: [] };
+  assert.equal(group.report('attendance', chosenSpan(bare, firstChoice(bare, '2026-05-20'))).given, 2);
 });
 
 test('no bar of the spread holds both passes and fails', () => {

@@ -1,5 +1,5 @@
 // The top of a class's home: today's lessons, and the way into the roll call.
-import { countMarks, isSchoolDay, slotsOn } from '@caderneta/core';
+import { agendaOf, isSchoolDay, slotsOn } from '@caderneta/core';
 import { View } from 'react-native';
 import { useEntries } from '../data/reads.js';
 import { useToday } from '../data/useClock.js';
@@ -15,36 +15,32 @@ import { Text } from '../ui/Text.jsx';
 export function TodaysSlots({ classroom }) {
   const { t } = useTexts();
   const today = useToday();
-  const lessons = useEntries(classroom.id, 'lesson', { prefix: today });
-  const slots = slotsOn(classroom, today);
+  const entries = useEntries(classroom.id, 'lesson', { prefix: today });
+  const [visit] = agendaOf([{ ...classroom, lessons: (entries ?? []).map(({ data }) => data) }], today);
   return (
     <Card>
       <View style={layout.tight}>
         <Text kind="strong" role="heading" aria-level={2}>
           {t('classes.todaysLessons')}
         </Text>
-        {slots.length === 0 && <NoLessons classroom={classroom} today={today} />}
-        {slots.map((slot) => {
-          const lesson = lessons?.find(({ data }) => data.slot === slot)?.data;
-          const time = classroom.days[today].startTimes[slot - 1];
-          return (
-            <View key={slot} style={layout.line}>
-              <Icon
-                name={lesson ? 'check-circle' : 'clock-outline'}
-                color={lesson ? 'good' : 'quiet'}
-                size={16}
-              />
-              <Text kind="small" style={layout.fill}>
-                {dotted(
-                  time
-                    ? t('attendance.slotAt', { slot, time })
-                    : t('attendance.slots', { count: 1, slots: slot }),
-                  lesson && t('attendance.presentOf', countMarks(classroom.students, lesson)),
-                )}
-              </Text>
-            </View>
-          );
-        })}
+        {!visit && <NoLessons classroom={classroom} today={today} />}
+        {visit?.slots.map(({ slot, time, counts }) => (
+          <View key={slot} style={layout.line}>
+            <Icon
+              name={counts ? 'check-circle' : 'clock-outline'}
+              color={counts ? 'good' : 'quiet'}
+              size={16}
+            />
+            <Text kind="small" style={layout.fill}>
+              {dotted(
+                time
+                  ? t('attendance.slotAt', { slot, time })
+                  : t('attendance.slots', { count: 1, slots: slot }),
+                counts && t('attendance.presentOf', counts),
+              )}
+            </Text>
+          </View>
+        ))}
       </View>
       <Button
         icon="account-check-outline"

@@ -1,6 +1,7 @@
 // The class council's sheet on screen: results and attendance side by side, then the warnings in words.
+import { View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
-import { warningText } from '../students/wording.js';
+import { WARNING_LOOKS, warningText } from '../students/wording.js';
 import { Table } from '../ui/Table.jsx';
 import { Text } from '../ui/Text.jsx';
 import { attendanceColumns, gradeWidth, percentCell, standingCell, studentRow } from './cells.js';
@@ -20,11 +21,17 @@ export function CouncilView({ report, header }) {
     ...attendanceColumns(texts),
     { title: t('reports.council.yearPercent'), width: 78 },
     ...report.periods.slice(0, -1).map(({ name }) => ({ title: name, width })),
+    ...(report.withAverage ? [{ title: t('reports.council.average'), width }] : []),
   ];
   const warningCell = (warnings) =>
     warnings.length === 0
       ? { text: '', label: '0' }
-      : { text: warnings.length, tone: 'bad', icon: 'alert-outline', label: worded(warnings).join('. ') };
+      : {
+          text: warnings.length,
+          tone: WARNING_LOOKS[warnings[0].kind].tone,
+          icon: 'alert-outline',
+          label: worded(warnings).join('. '),
+        };
   const rows = report.rows.map((row) =>
     studentRow(texts, row.student, report, [
       warningCell(row.warnings),
@@ -34,6 +41,7 @@ export function CouncilView({ report, header }) {
       row.justified,
       percentCell(texts, row.yearPercent),
       ...row.standings.slice(0, -1).map((standing) => standingCell(texts, rule, standing)),
+      ...(report.withAverage ? [standingCell(texts, rule, row.average)] : []),
     ]),
   );
   const noted = report.flagged.map(({ student, warnings }) => ({
@@ -49,7 +57,10 @@ export function CouncilView({ report, header }) {
       header={
         <>
           {header}
-          <Text kind="label">{t('reports.council.flagged', { count: noted.length })}</Text>
+          <View>
+            <Text kind="label">{t('reports.council.flagged', { count: noted.length })}</Text>
+            <Text kind="small">{t('reports.council.hint')}</Text>
+          </View>
         </>
       }
       footer={

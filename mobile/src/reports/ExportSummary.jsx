@@ -25,9 +25,7 @@ export function ExportSummary({ report, today }) {
           t('reports.export.columns', { count: report.assessments.length }),
         )}
       >
-        {headerOf(texts, report).map((title, index) => (
-          <Text key={index}>{`• ${title}`}</Text>
-        ))}
+        <Text kind="small">{t('reports.export.header', { titles: dotted(...headerOf(texts, report)) })}</Text>
       </Row>
       <Row icon="book-cog-outline" title={sheet('planSheet')} detail={t('reports.export.planDetail')} />
     </RowCard>

@@ -1,5 +1,5 @@
 // The lesson records on screen: each lesson's date and slot beside its whole content.
-import { countMarks, lessonKey } from '@caderneta/core';
+import { lessonKey } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { slotsText } from '../attendance/wording.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -7,7 +7,7 @@ import { space } from '../theme.js';
 import { CardList } from '../ui/Card.jsx';
 import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
-import { lessonCountText, skillsText } from './wording.js';
+import { lessonCountText, presentText, skillsText } from './wording.js';
 
 export function LessonsView({ report, header }) {
   const texts = useTexts();
@@ -40,7 +40,7 @@ function Lesson({ students, lesson }) {
       </View>
       <View style={layout.fill}>
         <Text color={content ? 'text' : 'waiting'}>{content || t('attendance.noContent')}</Text>
-        <Text kind="small">{t('attendance.presentOf', countMarks(students, lesson))}</Text>
+        <Text kind="small">{presentText(texts, 'attendance.presentOf', students, lesson)}</Text>
         {lesson.skills?.length > 0 && <Text kind="small">{skillsText(texts, lesson)}</Text>}
       </View>
     </View>

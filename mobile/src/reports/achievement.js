@@ -6,6 +6,7 @@ import {
   gradeDecimals,
   isComputed,
   isNumeric,
+  isUnderWay,
   standingsOf,
 } from '@caderneta/core';
 import { hasUnsentGrades } from './records.js';
@@ -72,8 +73,11 @@ const standingsByStudent = (classroom, parts) =>
     }))
     .filter(({ standings }) => standings.some(Boolean));
 
-/** `parts` has one entry for each period of the span that has anything to show. */
-export function achievementReport(classroom, records, span) {
+export const hasPartialResults = ({ period, standings }, today) =>
+  standings.some((standing) => standing.value !== null && isUnderWay(period, standing, today));
+
+/** `parts` has one entry for each period of the span that has anything to show; `underWay` may be one's period. */
+export function achievementReport(classroom, records, span, today) {
   const periods = periodsIn(classroom, span);
   const parts = periods
     .map((period) => periodPart(classroom, records, span, period))
@@ -83,7 +87,8 @@ export function achievementReport(classroom, records, span) {
     span,
     parts,
     rows: standingsByStudent(classroom, parts),
-    partial: parts.some(({ period }) => cutsPeriod(span, period)),
+    cut: parts.some(({ period }) => cutsPeriod(span, period)),
+    underWay: parts.find((part) => hasPartialResults(part, today))?.period,
     unsent: hasUnsentGrades(records, periods),
     empty: parts.length === 0,
   };

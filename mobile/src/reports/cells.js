@@ -1,5 +1,7 @@
 // Rows and cells for the reports' tables on screen.
 import { displayName, MINIMUM_ATTENDANCE } from '@caderneta/core';
+import { openStudent } from '../students/openStudent.js';
+import { WARNING_LOOKS } from '../students/wording.js';
 import { enrolmentNote, gradeText, isProvisional, resultText } from './wording.js';
 
 const LETTER_WIDTH = 10;
@@ -11,6 +13,7 @@ export const studentRow = (texts, student, report, cells) => ({
   number: student.rollNumber,
   name: displayName(student),
   caption: enrolmentNote(texts, student, report),
+  onPress: () => openStudent(student),
   cells,
 });
 
@@ -21,8 +24,7 @@ export function percentCell({ t, format }, percent) {
   if (!isLow(percent)) return cell;
   return {
     ...cell,
-    tone: 'bad',
-    icon: 'alert-outline',
+    ...WARNING_LOOKS.lowAttendance,
     label: spoken(cell.text, t('reports.attendance.low')),
   };
 }
@@ -40,10 +42,11 @@ export function standingCell(texts, rule, standing = { value: null }) {
   return {
     text: resultText(texts, rule, standing),
     strong: true,
-    ...(belowPass && { tone: 'waiting', icon: 'trending-down' }),
+    ...(belowPass && WARNING_LOOKS.belowPass),
     label: spoken(
       gradeCell(texts, rule, standing).label,
-      isProvisional(standing) && t('reports.results.incomplete'),
+      isProvisional(standing) &&
+        t(standing.incomplete ? 'reports.results.incomplete' : 'periods.flag.needsOverride'),
       belowPass && t('reports.results.belowPass'),
     ),
   };

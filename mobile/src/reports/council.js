@@ -1,5 +1,13 @@
 // The figures of the class council's sheet: one period's attendance and warnings, beside the results up to it.
-import { attendanceOf, currentPeriod, needingAttention, standingsOf } from '@caderneta/core';
+import {
+  attendanceOf,
+  currentPeriod,
+  isNumeric,
+  needingAttention,
+  standingsOf,
+  yearOf,
+} from '@caderneta/core';
+import { hasPartialResults } from './achievement.js';
 import { lessonsReport } from './attendance.js';
 import { hasUnsentGrades, hasUnsentLessons, lessonsIn } from './records.js';
 import { periodSpan, yearSpan } from './span.js';
@@ -21,17 +29,25 @@ export function councilReport(classroom, records, chosen, today) {
     today,
   });
   const entryOf = (list, { id }) => list.find(({ student }) => student.id === id);
-  return {
-    ...report,
-    periods,
-    flagged,
-    rows: lists.at(-1).map(({ student }) => ({
+  function rowOf({ student }) {
+    const standings = lists.map((list) => entryOf(list, student));
+    const { average, belowPass } = yearOf({ classroom, student, standings, today });
+    return {
       student,
       ...attendanceOf(rule, student, report.lessons),
       yearPercent: attendanceOf(rule, student, yearsLessons).percent,
-      standings: lists.map((list) => entryOf(list, student)),
+      standings,
+      average: { value: average, belowPass },
       warnings: entryOf(flagged, student)?.warnings ?? [],
-    })),
+    };
+  }
+  return {
+    ...report,
+    periods,
+    withAverage: isNumeric(rule) && periods.length > 1,
+    underWay: hasPartialResults({ period, standings: lists.at(-1) }, today) ? period : undefined,
+    flagged,
+    rows: lists.at(-1).map(rowOf),
     unsent: hasUnsentLessons(records, yearSoFar) || hasUnsentGrades(records, periods),
     empty: report.empty && lists.at(-1).every(({ value }) => value === null),
   };

@@ -1,7 +1,6 @@
 // Small parts that the reports' screens share.
 import { View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
-import { NoPeriods } from '../periods/NoPeriods.jsx';
 import { BarChart } from '../ui/BarChart.jsx';
 import { Card } from '../ui/Card.jsx';
 import { layout } from '../ui/layout.js';
@@ -10,10 +9,9 @@ import { Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useRecords } from './useRecords.js';
 
-/** Shows `Content` once the class's records are read, provided that it has periods. */
+/** Shows `Content` once the class's records are read. */
 export function WithRecords({ classroom, Content }) {
   const records = useRecords(classroom.id);
-  if (classroom.periods.length === 0) return <NoPeriods />;
   return records ? <Content classroom={classroom} records={records} /> : <Spinner />;
 }
 

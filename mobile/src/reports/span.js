@@ -1,5 +1,6 @@
 // The dates that a report covers: a period, the whole year, or two dates of her choice. Both ends are included.
 // A span is `{ value, from, to, name?, period? }`, where `value` is its option in the picker.
+import { currentPeriod } from '@caderneta/core';
 
 export const [YEAR, DATES] = ['year', 'dates'];
 
@@ -17,6 +18,14 @@ export function yearSpan(classroom) {
   const schoolDays = Object.keys(classroom.days).filter((date) => classroom.days[date].isSchoolDay);
   const dates = [...ends, ...schoolDays].sort();
   return { value: YEAR, from: dates[0], to: dates.at(-1), name: String(classroom.schoolYear) };
+}
+
+/** The current period. Should she want dates, the office most often asks for this month, or the year's last. */
+export function firstChoice(classroom, today) {
+  const period = currentPeriod(classroom, today);
+  const lastDay = yearSpan(classroom).to;
+  const to = lastDay < today ? lastDay : today;
+  return { value: period ? periodSpan(period).value : YEAR, from: `${to.slice(0, 8)}01`, to };
 }
 
 /** Her choice, by the calendar as it is now. The year stands in for a period that a sync has removed. */

@@ -11,9 +11,22 @@ import { attendancePdf } from './pdf/attendance.js';
 import { councilPdf } from './pdf/council.js';
 import { lessonsPdf } from './pdf/lessons.js';
 
+/** `lacks` words an empty report. The PDF of a register adds civil names. */
 export const REPORT_TYPES = {
-  attendance: { build: attendanceReport, View: AttendanceView, pdf: attendancePdf, lacks: 'lessons' },
+  attendance: {
+    build: attendanceReport,
+    View: AttendanceView,
+    pdf: attendancePdf,
+    lacks: 'lessons',
+    isRegister: true,
+  },
   lessons: { build: lessonsReport, View: LessonsView, pdf: lessonsPdf, lacks: 'lessons' },
-  achievement: { build: achievementReport, View: AchievementView, pdf: achievementPdf, lacks: 'results' },
+  achievement: {
+    build: achievementReport,
+    View: AchievementView,
+    pdf: achievementPdf,
+    lacks: 'results',
+    isRegister: true,
+  },
   council: { build: councilReport, View: CouncilView, pdf: councilPdf, lacks: 'lessons', byPeriod: true },
 };

@@ -1,5 +1,5 @@
 // How a report's figures are put in words, on screen and on paper alike.
-import { isComputed, isNumeric } from '@caderneta/core';
+import { countMarks, displayName, isComputed, isNumeric } from '@caderneta/core';
 import { enrolmentText, formulaText } from '../classes/wording.js';
 import { dotted } from '../i18n/format.js';
 import { valuesText } from '../periods/wording.js';
@@ -22,6 +22,15 @@ export function enrolmentNote(texts, student, { classroom, span }) {
     student.activeFrom > span.from &&
     classroom.students.some(({ activeFrom }) => activeFrom < student.activeFrom);
   return dotted(joinedLate && enrolmentText(texts, student, span.from), leavingNote(texts, student, span));
+}
+
+export const civilNamesNote = ({ t }, { rows }) =>
+  rows.some(({ student }) => displayName(student) !== student.name) ? t('reports.withCivilNames') : '';
+
+/** `key` words `{ present, marked }`. A lesson that the office entered may have no marks, which is not 0 of 0. */
+export function presentText({ t }, key, students, lesson) {
+  const counts = countMarks(students, lesson);
+  return counts.marked > 0 ? t(key, counts) : t('reports.lessons.noRollCall');
 }
 
 export const justifiedText = ({ t }, rule) =>
@@ -85,18 +94,26 @@ export function proseOf({ t, format }, rule, standing) {
     .map(({ title, value }) => ({ title, text: format.grade(rule, value) }));
 }
 
-export function resultsLegend(texts, { classroom: { rule }, partial }) {
+export function resultsLegend(texts, { classroom: { rule }, cut, underWay }) {
   const { t } = texts;
+  const signs = [t('reports.results.legend'), ...(isComputed(rule) ? [t('reports.results.star')] : [])];
   return [
     rule.form !== 'descriptive' && dotted(formulaText(texts, rule), passMarkText(texts, rule)),
-    rule.form !== 'descriptive' &&
-      dotted(t('reports.results.legend'), isComputed(rule) && t('reports.results.star')),
-    partial && t('reports.results.partial'),
+    rule.form !== 'descriptive' && signs.join(' '),
+    underWay && isComputed(rule) && t('reports.results.underWay', { period: underWay.name }),
+    cut && t('reports.results.cut'),
   ].filter(Boolean);
 }
 
-export const councilLegend = (texts, report) => [
-  ...resultsLegend(texts, report),
-  justifiedText(texts, report.classroom.rule),
-  texts.t('students.passOn'),
-];
+export function councilLegend(texts, report) {
+  const { t } = texts;
+  const { rule } = report.classroom;
+  return [
+    ...resultsLegend(texts, report),
+    report.underWay && isComputed(rule) && rule.formula === 'sum' && t('reports.council.stillAdding'),
+    report.withAverage && `${t('reports.council.aboutAverage')} ${t('periods.year.lastWord')}`,
+    rule.form === 'descriptive' && t('reports.council.seeTexts'),
+    justifiedText(texts, rule),
+    t('students.passOn'),
+  ].filter(Boolean);
+}

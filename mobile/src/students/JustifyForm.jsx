@@ -2,15 +2,16 @@
 import { useEntries } from '../data/reads.js';
 import { useWrite } from '../data/useWrite.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { DateRange } from '../reports/DateRange.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer, Page } from '../ui/Screen.jsx';
 import { EmptyState, Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
+import { AttendanceCalendar } from './AttendanceCalendar.jsx';
 import { planJustification, saveMarks } from './justifying.js';
 import { JustifyLessons } from './JustifyLessons.jsx';
-import { JustifyRange } from './JustifyRange.jsx';
 
 export function JustifyForm({ profile, range, onRange, onSaved }) {
   const { t } = useTexts();
@@ -23,7 +24,7 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
     <>
       <Page>
         <Text color="quiet">{t('students.justify.lead')}</Text>
-        <JustifyRange profile={profile} range={range} onChange={onRange} />
+        <DateRange range={range} onChange={onRange} Calendar={AttendanceCalendar} profile={profile} />
         {!entries && <Spinner />}
         {entries && listed === 0 && (
           <EmptyState

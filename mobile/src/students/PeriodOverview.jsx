@@ -1,5 +1,4 @@
-// The end of a class's home: the period's figures, and who needs attention. Nothing goes under it, since its
-// height is known only once the records are read.
+// On a class's home: the period's figures, and who needs attention.
 import { useToday } from '../data/useClock.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -16,14 +15,21 @@ function datesText({ t, format }, { startDate, endDate }, today) {
   });
 }
 
-export function PeriodOverview({ classroom }) {
+/** `children` go under it once its height is known, so that they never move under her thumb. */
+export function PeriodOverview({ classroom, children }) {
   const texts = useTexts();
   const { t, format } = texts;
   const today = useToday();
   const { period, overview } = useOverview(classroom);
-  if (!period) return null;
-  if (classroom.partial)
-    return <Notice tone="navy" icon="cloud-download-outline" text={t('students.arriving')} />;
+  if (!period) return children;
+  if (classroom.partial) {
+    return (
+      <>
+        <Notice tone="navy" icon="cloud-download-outline" text={t('students.arriving')} />
+        {children}
+      </>
+    );
+  }
   return (
     <>
       <Heading>{dotted(period.name, datesText(texts, period, today))}</Heading>
@@ -37,6 +43,7 @@ export function PeriodOverview({ classroom }) {
         />
       </Figures>
       {overview && <NeedsAttention rule={classroom.rule} attention={overview.attention} />}
+      {overview && children}
     </>
   );
 }

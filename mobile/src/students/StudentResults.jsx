@@ -15,7 +15,7 @@ import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
-import { forecastLines, resultDetail } from './wording.js';
+import { forecastLines, resultDetail, WARNING_LOOKS } from './wording.js';
 
 // Three trimesters' names fit under the chart; four bimesters' do not.
 const LETTERS_ACROSS = 36;
@@ -62,12 +62,13 @@ export function StudentResults({ profile }) {
 function PeriodChart({ rule, periods }) {
   const texts = useTexts();
   const namesFit = periods.every(({ period }) => period.name.length * periods.length <= LETTERS_ACROSS);
-  const bars = periods.map(({ period, value, standing }, index) => ({
+  const bars = periods.map(({ period, value, standing, phase, counted }, index) => ({
     label: namesFit ? period.name : texts.t('students.nthPeriod', { place: index + 1 }),
     spoken: period.name,
     value: Number.isFinite(value) ? value : null,
     text: briefValue(texts, rule, value),
-    tone: standing?.belowPass ? 'bad' : 'navy',
+    // A sum that is still adding up is no bad result.
+    tone: standing?.belowPass && (counted || phase === 'finished') ? WARNING_LOOKS.belowPass.tone : 'navy',
   }));
   const reference =
     rule.passMark === null ? undefined : { label: passMarkText(texts, rule), value: rule.passMark };

@@ -12,6 +12,9 @@ function figureOf({ format }, rule, warning) {
   return warning.kind === 'belowPass' && format.grade(rule, warning.value);
 }
 
+/** In a list of students, the latest month says enough. */
+const shortened = (warning) => ({ ...warning, months: warning.months?.slice(-1) });
+
 export function WarningLines({ rule, warnings, short = false }) {
   const texts = useTexts();
   return warnings.map((warning) => {
@@ -21,7 +24,7 @@ export function WarningLines({ rule, warnings, short = false }) {
       <View key={warning.kind} style={layout.line}>
         <Icon name={icon} color={tone} size={16} />
         <Text kind={short ? 'small' : 'label'} color={short ? 'quiet' : tone} style={layout.fill}>
-          {warningText(texts, rule, warning, { short })}
+          {warningText(texts, rule, short ? shortened(warning) : warning, { short })}
           {figure && (
             <Text kind="label" color={tone}>
               {`:\u00a0${figure}`}

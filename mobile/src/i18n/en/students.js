@@ -94,9 +94,6 @@ export const students = {
   justify: {
     title: 'Justify absences',
     lead: 'Check the dates against the medical note. Only this student’s absences in this class change.',
-    from: 'From {{date}}',
-    to: 'To {{date}}',
-    pick: { from: 'First day', to: 'Last day' },
     none: 'No absences to justify on these dates.',
     onlyRecorded: 'This applies to roll calls already saved. In later ones, mark Justified.',
     changes_one: '{{count}} lesson changes',

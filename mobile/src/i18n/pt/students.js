@@ -98,9 +98,6 @@ export const students = {
   justify: {
     title: 'Justificar faltas',
     lead: 'Confira as datas do atestado. Só mudam as faltas deste aluno, nesta turma.',
-    from: 'De {{date}}',
-    to: 'Até {{date}}',
-    pick: { from: 'Primeiro dia', to: 'Último dia' },
     none: 'Nenhuma falta a justificar nestas datas.',
     onlyRecorded: 'Vale para as chamadas já salvas. Nas próximas, marque falta justificada.',
     changes_one: '{{count}} aula muda',

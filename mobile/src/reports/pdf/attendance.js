@@ -16,6 +16,13 @@ const signOf = ({ t }, mark) => (mark === 'present' ? '•' : t(`attendance.lett
 const inGroups = (items, size) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
 
+/** As much of a month's name as fits over its lessons. */
+function monthCell({ format }, { length, 0: { date } }) {
+  const name = capitalised(format.monthName(date));
+  if (length >= LESSONS_UNDER_A_MONTH_NAME) return { text: name, span: length };
+  return { text: length > 1 ? name.slice(0, 3) : date.slice(5, 7), span: length };
+}
+
 function lessonsSection(texts, report, lessons) {
   const { t, format } = texts;
   const marks = Object.fromEntries(
@@ -24,10 +31,6 @@ function lessonsSection(texts, report, lessons) {
   const markCell = (student, lesson) =>
     marks[markOf(student, lesson)] ??
     (isEnrolledOn(student, lesson.date) ? '' : { text: NOT_ENROLLED, shaded: true });
-  const monthCell = ({ length, 0: { date } }) => ({
-    text: length < LESSONS_UNDER_A_MONTH_NAME ? date.slice(5, 7) : capitalised(format.monthName(date)),
-    span: length,
-  });
   const centred = (title, width) => ({ title, width, align: 'center' });
   const unused = Array(LESSONS_A_PAGE - lessons.length).fill('');
   const rest = unused.length > 0 ? [{ text: '', span: unused.length }] : [];
@@ -37,7 +40,7 @@ function lessonsSection(texts, report, lessons) {
     above: [
       [
         { text: t('reports.attendance.monthAndDay'), span: 2, align: 'right' },
-        ...groupsOf(lessons, monthOf).map(monthCell),
+        ...groupsOf(lessons, monthOf).map((month) => monthCell(texts, month)),
         ...rest,
         { text: t('reports.attendance.totals'), span: 4 },
       ],

@@ -1,5 +1,4 @@
 // The class council's sheet: one line a student, so that a class fits on one page.
-import { dotted } from '../../i18n/format.js';
 import { warningText } from '../../students/wording.js';
 import { councilLegend, lessonCountText } from '../wording.js';
 import { sum } from './grid.js';
@@ -23,6 +22,9 @@ export function councilPdf(texts, report, issue) {
   const results = report.periods.map(({ name }, place) =>
     column(name, ({ standings }) => resultCell(texts, rule, standings[place])),
   );
+  if (report.withAverage) {
+    results.push(column(t('reports.council.average'), ({ average }) => resultCell(texts, rule, average)));
+  }
   const attendance = [
     column(t('attendance.letter.absent'), (row) => row.absent),
     column(t('attendance.letter.justified'), (row) => row.justified),
@@ -57,12 +59,12 @@ export function councilPdf(texts, report, issue) {
       },
     ],
     legend: [
-      dotted(
+      [
         ...['absent', 'justified'].map(
-          (mark) => `${t(`attendance.letter.${mark}`)}: ${t(`attendance.mark.${mark}`)}`,
+          (mark) => `(${t(`attendance.letter.${mark}`)}) ${t(`attendance.mark.${mark}`)}.`,
         ),
         shadingNote(texts, rule),
-      ),
+      ].join(' '),
       ...councilLegend(texts, report),
     ],
   });

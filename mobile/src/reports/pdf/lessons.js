@@ -1,7 +1,6 @@
 // The lesson records: each lesson's date, slot and whole content. Notes on students stay out of it.
-import { countMarks } from '@caderneta/core';
 import { DASH } from '../../i18n/format.js';
-import { lessonCountText, skillsText } from '../wording.js';
+import { lessonCountText, presentText, skillsText } from '../wording.js';
 import { reportDocument, stacked } from './register.js';
 
 export function lessonsPdf(texts, report, issue) {
@@ -16,7 +15,7 @@ export function lessonsPdf(texts, report, issue) {
     format.date(lesson.date),
     lesson.slot,
     stacked(lesson.content?.trim() || DASH, skillsText(texts, lesson)),
-    t('reports.lessons.presentOf', countMarks(report.classroom.students, lesson)),
+    presentText(texts, 'reports.lessons.presentOf', report.classroom.students, lesson),
   ]);
   return reportDocument(texts, 'lessons', report, issue, {
     summary: lessonCountText(texts, report),

@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { PeriodTabs } from '../../../../src/classes/PeriodTabs.jsx';
 import { useToday } from '../../../../src/data/useClock.js';
-import { useShare } from '../../../../src/data/useShare.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { openClass } from '../../../../src/links.js';
+import { NoPeriods } from '../../../../src/periods/NoPeriods.jsx';
 import { ExportSummary } from '../../../../src/reports/ExportSummary.jsx';
 import { UnsentNotice, WithRecords } from '../../../../src/reports/parts.jsx';
+import { ShareFooter } from '../../../../src/reports/ShareFooter.jsx';
 import { exportReport, spreadsheetFile } from '../../../../src/reports/spreadsheet.js';
 import { Button } from '../../../../src/ui/Button.jsx';
-import { layout } from '../../../../src/ui/layout.js';
-import { Footer, Page } from '../../../../src/ui/Screen.jsx';
+import { Page } from '../../../../src/ui/Screen.jsx';
 import { EmptyState } from '../../../../src/ui/States.jsx';
 
 export default function Export() {
@@ -29,9 +29,9 @@ function PeriodExport({ classroom, records }) {
   const texts = useTexts();
   const { t } = texts;
   const today = useToday();
-  const { share, sharing } = useShare();
   const [periodId, setPeriodId] = useState(null);
   const period = periodById(classroom, periodId) ?? currentPeriod(classroom, today);
+  if (!period) return <NoPeriods />;
   const report = exportReport(classroom, records, period);
   const plan = () => openClass(classroom.id, 'assessments', { periodId: period.id });
   return (
@@ -53,16 +53,11 @@ function PeriodExport({ classroom, records }) {
           <ExportSummary report={report} today={today} />
         )}
       </Page>
-      <Footer>
-        <Button
-          icon="share-variant-outline"
-          label={t('reports.export.action')}
-          busy={sharing}
-          disabled={report.empty}
-          onPress={() => share(async (files) => files.share(await spreadsheetFile(texts, report, today)))}
-          style={layout.grow}
-        />
-      </Footer>
+      <ShareFooter
+        label={t('reports.export.action')}
+        disabled={report.empty}
+        work={async (files) => files.share(await spreadsheetFile(texts, report, today))}
+      />
     </>
   );
 }

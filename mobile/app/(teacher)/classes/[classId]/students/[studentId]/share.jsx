@@ -1,16 +1,14 @@
 // A student's PDF: she chooses what goes in, sees all that it will hold, and shares it.
 import { useState } from 'react';
 import { useSession } from '../../../../../../src/auth.jsx';
-import { useShare } from '../../../../../../src/data/useShare.js';
 import { useTexts } from '../../../../../../src/i18n/useTexts.js';
 import { pdfDocument } from '../../../../../../src/reports/pdf/document.js';
+import { ShareFooter } from '../../../../../../src/reports/ShareFooter.jsx';
 import { FIRST_CHOICES, sheetOf } from '../../../../../../src/students/sheet.js';
 import { SheetChoices } from '../../../../../../src/students/SheetChoices.jsx';
 import { SheetPreview } from '../../../../../../src/students/SheetPreview.jsx';
 import { StudentScreen } from '../../../../../../src/students/StudentScreen.jsx';
-import { Button } from '../../../../../../src/ui/Button.jsx';
-import { layout } from '../../../../../../src/ui/layout.js';
-import { Footer, Page } from '../../../../../../src/ui/Screen.jsx';
+import { Page } from '../../../../../../src/ui/Screen.jsx';
 
 export default function ShareStudent() {
   const { t } = useTexts();
@@ -20,7 +18,6 @@ export default function ShareStudent() {
 function Sheet({ profile }) {
   const texts = useTexts();
   const { teacher } = useSession();
-  const { share, sharing } = useShare();
   const [choices, setChoices] = useState(FIRST_CHOICES);
   const sheet = sheetOf(texts, profile, choices);
   return (
@@ -29,15 +26,10 @@ function Sheet({ profile }) {
         <SheetChoices profile={profile} choices={choices} onChange={setChoices} />
         <SheetPreview sheet={sheet} />
       </Page>
-      <Footer>
-        <Button
-          icon="share-variant-outline"
-          label={texts.t('reports.sharePdf')}
-          busy={sharing}
-          style={layout.grow}
-          onPress={() => share((files) => files.sharePdf(pdfDocument(texts, { ...sheet, teacher })))}
-        />
-      </Footer>
+      <ShareFooter
+        label={texts.t('reports.sharePdf')}
+        work={(files) => files.sharePdf(pdfDocument(texts, { ...sheet, teacher }))}
+      />
     </>
   );
 }

@@ -1,14 +1,14 @@
-// The two dates of a medical note, picked on the student's own calendar so that the absences are in sight.
+// A first and a last day, each picked on a calendar.
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
-import { withEnd } from '../reports/span.js';
 import { Button } from '../ui/Button.jsx';
 import { Dialog } from '../ui/Dialog.jsx';
 import { layout } from '../ui/layout.js';
-import { AttendanceCalendar } from './AttendanceCalendar.jsx';
+import { withEnd } from './span.js';
 
-export function JustifyRange({ profile, range, onChange }) {
+/** `Calendar` is given `date`, `onPick` and the other props. */
+export function DateRange({ range, onChange, Calendar, ...calendar }) {
   const { t, format } = useTexts();
   const [picking, setPicking] = useState(null);
   function pick(date) {
@@ -22,14 +22,14 @@ export function JustifyRange({ profile, range, onChange }) {
           key={end}
           look="outline"
           icon="calendar-outline"
-          label={t(`students.justify.${end}`, { date: format.day(range[end]) })}
-          style={layout.half}
+          label={t(`reports.${end}`, { date: format.day(range[end]) })}
+          style={layout.grow}
           onPress={() => setPicking(end)}
         />
       ))}
       {picking && (
-        <Dialog flush title={t(`students.justify.pick.${picking}`)} onClose={() => setPicking(null)}>
-          <AttendanceCalendar profile={profile} date={range[picking]} onPick={pick} />
+        <Dialog flush title={t(`reports.pick.${picking}`)} onClose={() => setPicking(null)}>
+          <Calendar {...calendar} date={range[picking]} onPick={pick} />
         </Dialog>
       )}
     </View>
