@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../auth.jsx';
-import { useOnline } from '../data/useSync.js';
+import { useSyncState } from '../data/useSync.js';
 import { useWrite } from '../data/useWrite.js';
 import { readSignOutCounts } from '../db/unsent.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -16,15 +16,17 @@ const LOSSES = ['pending', 'rejected', 'conflicts', 'drafts', 'unassigned'];
 export function SignOutButton() {
   const { t } = useTexts();
   const { signOut } = useSession();
-  const online = useOnline();
+  const online = useSyncState('online');
+  const problem = useSyncState('problem');
+  const cutOff = !online || problem === 'unreachable' || problem === 'server';
   const write = useWrite();
   const [counts, setCounts] = useState(null);
 
-  // With no signal she could not sign in again, so that is worth a question too.
+  // Cut off from the server she could not sign in again, so that is worth a question too.
   const begin = () =>
     write(async (store) => {
       const unsent = await readSignOutCounts(store);
-      if (unsent.total > 0 || !online) setCounts(unsent);
+      if (unsent.total > 0 || cutOff) setCounts(unsent);
       else await signOut();
     });
 

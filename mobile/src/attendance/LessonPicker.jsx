@@ -6,20 +6,19 @@ import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Select } from '../ui/Select.jsx';
+import { lessonIn, slotsTogether } from './slots.js';
 import { slotsText } from './wording.js';
 
-/** `day` is from slotsOfDay. `together` also offers the day's unrecorded slots as one roll call. */
+/** `day` is from slotsOfDay. `together` also offers several slots as one roll call. */
 export function LessonPicker({ classroom, date, slots, day, together, onDate, onSlots }) {
   const texts = useTexts();
   const { t, format } = texts;
   const [picking, setPicking] = useState(false);
 
-  const free = day.filter(({ recorded }) => !recorded).map(({ slot }) => slot);
-  const choices = [...day.map(({ slot }) => [slot]), ...(together && free.length > 1 ? [free] : []), slots];
+  const choices = [...day.map(({ slot }) => [slot]), ...(together ? slotsTogether(day) : []), slots];
   const labelOf = (choice) => {
     const name = slotsText(texts, choice);
-    const recorded = choice.length === 1 && day.some((each) => each.slot === choice[0] && each.recorded);
-    return recorded ? t('attendance.slotRecorded', { name }) : name;
+    return lessonIn(day, choice[0]) ? t('attendance.slotRecorded', { name, count: choice.length }) : name;
   };
   const options = [...new Map(choices.map((choice) => [choice.join(), labelOf(choice)]))];
 
@@ -38,7 +37,8 @@ export function LessonPicker({ classroom, date, slots, day, together, onDate, on
           label={t('attendance.slot')}
           value={slots.join()}
           options={options.map(([value, label]) => ({ value, label }))}
-          onChange={onSlots}
+          // A phone's picker also reports the choice that it already had, which would open the form afresh.
+          onChange={(next) => next !== slots.join() && onSlots(next)}
           style={layout.grow}
         />
       )}

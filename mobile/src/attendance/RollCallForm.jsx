@@ -1,10 +1,9 @@
 // The roll call of one date and its slot or slots: one line for each student, and Save always in reach.
-import { isEnrolledOn } from '@caderneta/core';
+import { isEnrolledOn, lessonKey } from '@caderneta/core';
 import { useState } from 'react';
 import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
-import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
+import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
-import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { Button } from '../ui/Button.jsx';
 import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
@@ -12,53 +11,66 @@ import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
 import { ContentCard } from './ContentCard.jsx';
+import { slotsOfForm } from './form.js';
 import { LessonActions } from './LessonActions.jsx';
-import { LessonNotice } from './LessonNotice.jsx';
+import { LessonNotices } from './LessonNotices.jsx';
 import { LessonPicker } from './LessonPicker.jsx';
 import { MarkLine } from './MarkLine.jsx';
-import { slotsOfDay, slotsOfForm } from './opening.js';
+import { slotsOfDay } from './slots.js';
 import { StudentDialog } from './StudentDialog.jsx';
 import { Tally } from './Tally.jsx';
 import { useRollCall } from './useRollCall.js';
 import { marksAcross } from './wording.js';
 
-/** `entries` are the day's lessons as they stand now. `onChoose` takes the route's next params. */
+/** `entries` are the day's lessons as they stand now, deleted ones too. `onChoose` takes the next params. */
 export function RollCallForm({ classroom, opening, entries, onChoose }) {
   const texts = useTexts();
   const { t } = texts;
-  const { draft, problem, mark, markAllPresent, note, write, save } = useRollCall(classroom, opening);
+  const { date } = opening.saved;
+  const slots = slotsOfForm(opening.saved);
+  const own = entries.filter(({ key }) => slots.some((slot) => key === lessonKey(date, slot)));
+  const { draft, problem, mark, markAllPresent, note, write, save, remove } = useRollCall(
+    classroom,
+    opening,
+    own,
+  );
   const [student, setStudent] = useState(null);
   const [moving, setMoving] = useState(false);
 
   const { form } = draft;
-  const { date, lessons, movedFrom } = form;
-  const [{ slot, saved, basedOn }] = lessons;
-  const entry = saved && !movedFrom ? entries.find(({ data }) => data.slot === slot) : undefined;
+  const { lessons, movedFrom, conflictIds } = form;
+  const [{ slot, saved }] = lessons;
   const readOnly = Boolean(problem || (movedFrom && saved));
   // On a day with no roll call, a list of Present marks would look like a record.
-  const listed = !readOnly || Boolean(saved || opening.restored);
-  const movable = entry && problem?.code !== 'periodClosed';
+  const listed = !readOnly || Boolean(saved) || draft.status !== 'clean';
+  const deletable = Boolean(saved) && !movedFrom && problem?.code !== 'periodClosed';
+  const move = deletable && lessons.length === 1 && !conflictIds ? () => setMoving(true) : null;
+  const actions = deletable && <LessonActions form={form} onMove={move} onDelete={remove} />;
+  const choose = (next) =>
+    onChoose({ date, slots: '', move: movedFrom?.key ?? '', from: opening.name.key, ...next });
   const enrolled = classroom.students.filter((each) => isEnrolledOn(each, date)).length;
+  const markable = !readOnly && enrolled > 0;
 
   const header = (
     <>
       <LessonPicker
         classroom={classroom}
         date={date}
-        slots={slotsOfForm(opening.saved)}
+        slots={slots}
         day={slotsOfDay(classroom, date, entries)}
-        together={!movedFrom}
-        onDate={(next) => onChoose({ date: next, slots: '' })}
-        onSlots={(slots) => onChoose({ date, slots })}
+        together={!movedFrom && !conflictIds}
+        onDate={(next) => next !== date && choose({ date: next })}
+        onSlots={(next) => choose({ slots: next })}
       />
-      {entry && (
-        <RejectionNotice
-          entries={[entry]}
-          actions={[movable && { label: t('attendance.move'), onPress: () => setMoving(true) }]}
-        />
-      )}
-      <LessonNotice classroom={classroom} form={form} problem={problem} entry={entry} />
-      <RestoredDraftNotice draft={draft} outdated={opening.outdated} />
+      <LessonNotices
+        classroom={classroom}
+        opening={opening}
+        draft={draft}
+        problem={problem}
+        entries={movedFrom ? [] : own}
+        onMove={move}
+      />
+      {opening.sheHadDeleted && actions}
       {listed && (
         <>
           <ContentCard
@@ -72,7 +84,7 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
           />
           <Heading
             end={
-              !readOnly && (
+              markable && (
                 <Button
                   look="plain"
                   icon="check-all"
@@ -107,20 +119,14 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
         header={header}
         footer={
           <>
-            {!readOnly && <Text kind="small">{t('attendance.tapName', { count: lessons.length })}</Text>}
-            {movable && (
-              <LessonActions
-                entry={{ ...entry, basedOn }}
-                draftName={opening.name}
-                onMove={() => setMoving(true)}
-              />
-            )}
+            {markable && <Text kind="small">{t('attendance.tapName', { count: lessons.length })}</Text>}
+            {!opening.sheHadDeleted && actions}
           </>
         }
       />
       <Footer>
         <StorageNotice draft={draft} />
-        {listed && <Tally students={classroom.students} form={form} />}
+        {listed && enrolled > 0 && <Tally students={classroom.students} form={form} />}
         <Button label={t('common.save')} disabled={readOnly} onPress={save} style={layout.grow} />
       </Footer>
       {student && (
@@ -138,7 +144,7 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
           title={t('attendance.moveTo')}
           classroom={classroom}
           date={date}
-          onPick={(next) => onChoose({ date: next, slots: '', move: entry.key })}
+          onPick={(next) => choose({ date: next, move: lessonKey(date, slot) })}
           onClose={() => setMoving(false)}
         />
       )}

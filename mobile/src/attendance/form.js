@@ -4,9 +4,18 @@
 //
 // It has one item in `lessons` for each slot taken together. `saved` is the data that the slot held when the
 // form opened, or null.
-import { allPresent, cleanText, isEnrolledOn, lessonKey, marksToStore, startingMarks } from '@caderneta/core';
+import {
+  allPresent,
+  checkChange,
+  cleanText,
+  isEnrolledOn,
+  lessonKey,
+  marksToStore,
+  sameJson,
+  startingMarks,
+} from '@caderneta/core';
 
-const wordsOf = (lesson) => ({
+export const wordsOf = (lesson) => ({
   content: lesson?.content ?? '',
   skills: lesson?.skills ?? [],
   notes: lesson?.notes ?? {},
@@ -22,6 +31,15 @@ export function formFor(students, date, slots, entries) {
   return { date, ...wordsOf(lessons[0].saved), lessons };
 }
 
+export const slotsOfForm = (form) => form.lessons.map(({ slot }) => slot);
+
+/**
+ * Whether a form's lesson has been changed elsewhere since; `now` is its record's `{ saved, basedOn }`. One that
+ * only went back to an earlier version, as when a rejected edit is discarded, is saved without a conflict.
+ */
+export const isOutdated = (lesson, now) =>
+  !sameJson(lesson.saved, now.saved) && now.basedOn.slice(-1).some((id) => !lesson.basedOn.includes(id));
+
 const withMarks = (form, marksOf) => ({
   ...form,
   lessons: form.lessons.map((lesson) => ({ ...lesson, marks: marksOf(lesson) })),
@@ -31,15 +49,6 @@ const withMarks = (form, marksOf) => ({
 export const filledFrom = (form, lesson) => ({
   ...withMarks(form, ({ saved }) => ({ ...saved?.marks, ...lesson.marks })),
   ...wordsOf(lesson),
-});
-
-/** A draft over the slots chosen now. Its own keep their basedOn, and an added one takes its marks. */
-export const refitted = (draft, form) => ({
-  ...draft,
-  lessons: form.lessons.map(
-    (lesson) =>
-      draft.lessons.find(({ slot }) => slot === lesson.slot) ?? { ...lesson, marks: draft.lessons[0].marks },
-  ),
 });
 
 /** Marks a student in one slot, or with no `slot` in all. */
@@ -86,15 +95,38 @@ export function editsOf({ id: classId, students }, form) {
   });
 }
 
-/** What Save does, in the shape that useDraft takes. */
-export function savePlan(classroom, form) {
-  const removal = form.movedFrom ? removalOf(form.movedFrom) : { edits: [], discard: [] };
-  return {
-    edits: [...editsOf(classroom, form), ...removal.edits],
-    discard: removal.discard,
-    settleConflicts: form.conflictIds ?? [],
-  };
+/** The first reason why `edits`, one for each of a form's `lessons`, cannot be saved. */
+export const refusalOf = (classroom, lessons, edits, today) =>
+  edits
+    .map((edit, index) => checkChange(edit, { classroom, today, held: { get: () => lessons[index].saved } }))
+    .find(Boolean);
+
+const planOf = (form, parts) => ({
+  edits: parts.flatMap(({ edits }) => edits),
+  discard: parts.flatMap(({ discard = [] }) => discard),
+  settleConflicts: form.conflictIds ?? [],
+});
+
+/** What Save does, in the shape that useDraft takes. An unchanged lesson goes again only if its entry was rejected. */
+export function savePlan(classroom, form, entries) {
+  const edits = editsOf(classroom, form).filter(
+    ({ key, data }, index) =>
+      !sameJson(data, form.lessons[index].saved) ||
+      entries.some((entry) => entry.key === key && entry.rejection),
+  );
+  return planOf(form, form.movedFrom ? [{ edits }, removalOf(form.movedFrom)] : [{ edits }]);
 }
+
+/** Deletes the form's lessons as she saw them, so that a version pulled since is not deleted unseen. */
+export const deletionPlan = (form, entries) =>
+  planOf(
+    form,
+    form.lessons.flatMap(({ slot, basedOn }) =>
+      entries
+        .filter(({ key, data }) => data && key === lessonKey(form.date, slot))
+        .map((entry) => removalOf({ ...entry, basedOn })),
+    ),
+  );
 
 /** A record that the school system refused and never held has nothing to delete there: its edit is dropped. */
 export function removalOf({ classId, kind, key, basedOn, rejection, remoteId }) {

@@ -1,75 +1,108 @@
 // What the roll call opens with: which slots, what they hold, and any draft of them.
-import { lessonDateProblem, lessonKey, problem, sameJson, slotsOn } from '@caderneta/core';
-import { readDrafts } from '../db/drafts.js';
+import { lessonKey } from '@caderneta/core';
+import { dropDraft, readDrafts, writeDraft } from '../db/drafts.js';
 import { readConflict } from '../db/log.js';
 import { readEntries, readEntry } from '../db/records.js';
-import { filledFrom, formFor, refitted } from './form.js';
+import { filledFrom, formFor, isOutdated, slotsOfForm } from './form.js';
+import { leftOut, refitted } from './refitting.js';
+import { chooseSlots, slotsOfDay } from './slots.js';
 
 export const ROLL_CALL = 'rollCall';
 
-/** `[{ slot, recorded }]`: the calendar's slots, and any that hold a lesson though the calendar lost them. */
-export function slotsOfDay(classroom, date, entries) {
-  const recorded = entries.flatMap(({ data }) => (data?.date === date ? data.slot : []));
-  return [...new Set([...slotsOn(classroom, date), ...recorded])]
-    .sort((a, b) => a - b)
-    .map((slot) => ({ slot, recorded: recorded.includes(slot) }));
+const draftsOver = (drafts, form) =>
+  drafts
+    .filter(({ body }) => body.date === form.date && sharedSlots(body, form).length > 0)
+    .sort((a, b) => a.body.lessons[0].slot - b.body.lessons[0].slot);
+
+const sharedSlots = (a, b) => slotsOfForm(a).filter((slot) => slotsOfForm(b).includes(slot));
+
+const anyOutdated = (draft, form) =>
+  draft.lessons.some((own) => form.lessons.some((now) => now.slot === own.slot && isOutdated(own, now)));
+
+async function fromConflict({ store, drafts }, form, id) {
+  const copy = id && (await readConflict(store, id));
+  if (copy?.key !== lessonKey(form.date, form.lessons[0].slot)) return null;
+  const draft = drafts.find(({ body }) => body.conflictIds?.includes(copy.id));
+  return {
+    key: draft?.key,
+    saved: { ...(copy.mine ? filledFrom(form, copy.mine) : form), conflictIds: [copy.id] },
+    restored: draft && refitted([draft.body], form),
+    sheHadDeleted: !copy.mine,
+  };
 }
 
-/** Why these slots of a date can have no roll call, or null. */
-export function calendarProblem(classroom, date, slots, today) {
-  const slot = slots.find((each) => !slotsOn(classroom, date).includes(each));
-  return (
-    lessonDateProblem(classroom, date, today) ??
-    (slot === undefined ? null : problem('slotOutOfRange', { slot }))
+/** What she typed in the lesson, before or during the move, goes with it to any date. */
+async function fromMove({ store, classId, drafts }, form, key) {
+  const entry = key && (await readEntry(store, classId, 'lesson', key));
+  if (!entry?.data) return null;
+  const isOfIt = ({ date, lessons, movedFrom }) =>
+    lessons.length === 1 && (movedFrom?.key ?? lessonKey(date, lessons[0].slot)) === key;
+  const draft = drafts.find(({ body }) => isOfIt(body));
+  const carried = ({ lessons: [{ marks, basedOn }], movedFrom = { ...entry, basedOn }, ...words }) => ({
+    ...filledFrom(form, { ...words, marks }),
+    movedFrom,
+  });
+  return {
+    key: draft?.key,
+    saved: { ...filledFrom(form, entry.data), movedFrom: entry },
+    restored: draft && carried(draft.body),
+  };
+}
+
+/** Save drops one draft, so those over the form's slots are first stored as exactly one. */
+async function fromDrafts(scene, asked) {
+  const { store, nameOf, formOf, from } = scene;
+  const begun = draftsOver(scene.drafts, asked);
+  if (begun.length === 0) return { saved: asked };
+
+  // A move is of one lesson, and an outdated draft must not spread over lessons that she has not seen.
+  const apart = begun.find(({ body }) => body.movedFrom || anyOutdated(body, asked));
+  const [drafts, form] = apart ? [[apart], formOf(sharedSlots(apart.body, asked))] : [begun, asked];
+  const move = await fromMove(scene, form, apart?.body.movedFrom?.key);
+  if (move) return move;
+
+  const [{ key }, ...merged] = drafts;
+  const restored = refitted(
+    drafts.map(({ body }) => body),
+    form,
   );
-}
-
-export const slotsOfForm = (form) => form.lessons.map(({ slot }) => slot);
-
-/** Only unrecorded slots are taken together, so that one Save never overwrites a lesson that exists. */
-function chooseSlots(asked, day) {
-  const isFree = (slot) => !day.some((each) => each.slot === slot && each.recorded);
-  if (asked.length > 0) return asked.some(isFree) ? asked.filter(isFree) : [asked[0]];
-  return [(day.find(({ recorded }) => !recorded) ?? day[0])?.slot ?? 1];
-}
-
-async function readSource(store, classId, form, { conflict, move }) {
-  const copy = conflict && (await readConflict(store, conflict));
-  if (copy?.key === lessonKey(form.date, form.lessons[0].slot)) {
-    return { ...(copy.mine ? filledFrom(form, copy.mine) : form), conflictIds: [copy.id] };
-  }
-  const movedFrom = move && (await readEntry(store, classId, 'lesson', move));
-  return movedFrom?.data ? { ...filledFrom(form, movedFrom.data), movedFrom } : null;
+  const rests = drafts.flatMap((draft) => leftOut(draft.body, slotsOfForm(form), draft.key === from) ?? []);
+  for (const rest of rests) await writeDraft(store, nameOf(), rest);
+  if (rests.length + merged.length > 0) await writeDraft(store, nameOf(key), restored);
+  for (const draft of merged) await dropDraft(store, draft);
+  return { key, saved: form, restored };
 }
 
 /**
  * `slots` may be empty, for the day's draft or else its first unrecorded slot. `conflict` is a conflict copy's
- * id, and `move` the key of a lesson that is being moved here.
+ * id, `move` the key of a lesson that is being moved here, and `from` the key of the draft that she had open
+ * when she picked this date or these slots.
  */
-export async function readOpening(store, classroom, { date, slots, ...source }, newId) {
+export async function readOpening(store, classroom, { date, slots, conflict, move, from }, newId) {
   const classId = classroom.id;
-  const [entries, allDrafts] = await Promise.all([
+  const [entries, drafts] = await Promise.all([
     readEntries(store, classId, 'lesson', { prefix: date }),
     readDrafts(store, { classId, form: ROLL_CALL }),
   ]);
-  const drafts = allDrafts.filter(({ body }) => body.date === date);
-  const asked = slots.length === 0 && drafts.length > 0 && !source.move ? slotsOfForm(drafts[0].body) : slots;
-  const chosen = chooseSlots(asked, slotsOfDay(classroom, date, entries));
+  const nameOf = (key = newId()) => ({ classId, form: ROLL_CALL, key });
+  const formOf = (chosen) => formFor(classroom.students, date, chosen, entries);
+  const scene = { store, classId, drafts, nameOf, formOf, from };
 
-  const plain = formFor(classroom.students, date, chosen, entries);
-  const filled = await readSource(store, classId, plain, source);
-  const sameSource = (body) =>
-    sameJson([body.conflictIds, body.movedFrom?.key], [filled.conflictIds, filled.movedFrom?.key]);
-  const draft = drafts.find(
-    ({ body }) => slotsOfForm(body).some((slot) => chosen.includes(slot)) && (!filled || sameSource(body)),
-  );
-  const restored = draft ? refitted(draft.body, plain) : null;
+  const latest = slots.length === 0 && !move && drafts.find(({ body }) => body.date === date);
+  const asked = latest ? slotsOfForm(latest.body) : slots;
+  const form = formOf(chooseSlots(asked, slotsOfDay(classroom, date, entries)));
+  const {
+    key,
+    restored = null,
+    ...opening
+  } = (await fromConflict(scene, form, conflict)) ??
+  (await fromMove(scene, form, move)) ??
+  (await fromDrafts(scene, form));
   return {
-    name: { classId, form: ROLL_CALL, key: draft?.key ?? newId() },
-    saved: filled ?? plain,
+    ...opening,
+    name: nameOf(key),
     restored,
-    outdated: Boolean(
-      restored?.lessons.some(({ saved }, index) => !sameJson(saved, plain.lessons[index].saved)),
-    ),
+    carried: Boolean(restored) && key === from,
+    outdated: Boolean(restored) && anyOutdated(restored, form),
   };
 }

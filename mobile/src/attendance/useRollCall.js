@@ -1,15 +1,23 @@
 // The open roll call: its form, what stops it from being saved, and what she can do to it.
-import { checkChange } from '@caderneta/core';
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
-import { editsOf, savePlan, withAllPresent, withMark, withNote } from './form.js';
-import { calendarProblem, slotsOfForm } from './opening.js';
+import {
+  deletionPlan,
+  editsOf,
+  refusalOf,
+  savePlan,
+  slotsOfForm,
+  withAllPresent,
+  withMark,
+  withNote,
+} from './form.js';
+import { calendarProblem } from './slots.js';
 
-export function useRollCall(classroom, opening) {
+export function useRollCall(classroom, opening, entries) {
   const texts = useTexts();
   const today = useToday();
   const toast = useToast();
@@ -28,17 +36,16 @@ export function useRollCall(classroom, opening) {
     toast(texts.t('attendance.allMarked'), { onUndo: () => change((latest) => ({ ...latest, lessons })) });
   }
 
-  async function save() {
-    const refusal = editsOf(classroom, form)
-      .map((edit, index) =>
-        checkChange(edit, { classroom, today, held: { get: () => form.lessons[index].saved } }),
-      )
-      .find(Boolean);
+  async function finish(plan, message) {
+    if (!(await draft.save(plan))) return;
+    toast(texts.t(message, { count: form.lessons.length }));
+    goBack();
+  }
+
+  function save() {
+    const refusal = refusalOf(classroom, form.lessons, editsOf(classroom, form), today);
     if (refusal) toast(problemText(texts, refusal));
-    else if (await draft.save((latest) => savePlan(classroom, latest))) {
-      toast(texts.t('attendance.saved', { count: form.lessons.length }));
-      goBack();
-    }
+    else finish((latest) => savePlan(classroom, latest, entries), 'attendance.saved');
   }
 
   return {
@@ -49,5 +56,6 @@ export function useRollCall(classroom, opening) {
     note: (studentId, text) => change((latest) => withNote(latest, studentId, text)),
     write: (fields) => change((latest) => ({ ...latest, ...fields })),
     save,
+    remove: () => finish((latest) => deletionPlan(latest, entries), 'attendance.deleted'),
   };
 }

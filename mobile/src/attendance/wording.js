@@ -1,9 +1,16 @@
 // How slots and marks are put in words.
+import { countMarks, hasRollCall } from '@caderneta/core';
 import { DASH, dotted } from '../i18n/format.js';
 
 /** Aula 1, or Aulas 1 e 2. */
 export const slotsText = ({ t, format }, slots) =>
   t('attendance.slots', { count: slots.length, slots: format.list(slots) });
+
+/** 29 de 31 presentes; or Sem chamada, for a lesson that the office entered without marks. */
+export const lessonSummary = ({ t }, students, lesson) =>
+  hasRollCall(students, lesson)
+    ? t('attendance.presentOf', countMarks(students, lesson))
+    : t('attendance.noRollCall');
 
 /** 1 falta · 1 justificada */
 export const absencesText = ({ t }, { absent, justified }) =>

@@ -46,3 +46,9 @@ export const useEntries = (classId, kind, range) =>
   useRead(['entries', classId, kind, range], { topics: [kind], classId }, async (store) =>
     (await readEntries(store, classId, kind, range)).filter((entry) => entry.data),
   );
+
+/** The same with the deleted ones, which have a basedOn and may be pending or rejected. */
+export const useWithDeleted = (classId, kind, range) =>
+  useRead(['all entries', classId, kind, range], { topics: [kind], classId }, (store) =>
+    readEntries(store, classId, kind, range),
+  );

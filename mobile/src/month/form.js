@@ -4,16 +4,9 @@
 //
 // The form holds only the lessons that she touched. `saved` and `basedOn` are those of the record that she was
 // looking at when she first touched it, so a later pull can neither reset her marks nor be overwritten unseen.
-import {
-  allPresent,
-  checkChange,
-  hasRollCall,
-  isEnrolledOn,
-  lessonKey,
-  marksToStore,
-  sameJson,
-} from '@caderneta/core';
-import { calendarProblem, slotsOfDay } from '../attendance/opening.js';
+import { allPresent, hasRollCall, isEnrolledOn, lessonKey, marksToStore, sameJson } from '@caderneta/core';
+import { isOutdated, refusalOf } from '../attendance/form.js';
+import { calendarProblem, slotsOfDay } from '../attendance/slots.js';
 
 export const MONTH = 'month';
 export const UNTOUCHED = { lessons: {} };
@@ -107,7 +100,7 @@ export function planOf(classroom, form, today) {
       marks: marksToStore(classroom.students, date, marks, saved),
     };
     const edit = { classId: classroom.id, kind: 'lesson', key, basedOn, data };
-    const problem = checkChange(edit, { classroom, today, held: { get: () => saved } });
+    const problem = refusalOf(classroom, [{ saved }], [edit], today);
     if (problem) plan.stuck.push({ key, date, problem });
     else plan.edits.push(edit);
   }
@@ -122,4 +115,4 @@ export const lockedKeys = (columns, form) =>
 
 /** The touched columns whose record has been changed elsewhere since. */
 export const outdatedColumns = (columns, form) =>
-  columns.filter(({ key, saved }) => form.lessons[key] && !sameJson(form.lessons[key].saved, saved));
+  columns.filter((column) => form.lessons[column.key] && isOutdated(form.lessons[column.key], column));

@@ -2,7 +2,8 @@
 import { useTexts } from '../i18n/useTexts.js';
 import { Dialog } from '../ui/Dialog.jsx';
 
-export function DiscardDialog({ onDiscard, onClose }) {
+/** `deletion` says that the work is only a deletion, so that nothing typed goes with it. */
+export function DiscardDialog({ deletion = false, onDiscard, onClose }) {
   const { t } = useTexts();
   const discard = () => {
     onClose();
@@ -10,8 +11,8 @@ export function DiscardDialog({ onDiscard, onClose }) {
   };
   return (
     <Dialog
-      title={t('outbox.discardTitle')}
-      text={t('outbox.discardText')}
+      title={t(deletion ? 'outbox.discardDeletionTitle' : 'outbox.discardTitle')}
+      text={t(deletion ? 'outbox.discardDeletionText' : 'outbox.discardText')}
       actions={[{ look: 'danger', label: t('common.discard'), onPress: discard }]}
       onClose={onClose}
     />

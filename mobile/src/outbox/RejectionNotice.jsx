@@ -1,7 +1,7 @@
 // Why some records were rejected, with the ways on: send them again, or discard them.
 import { useState } from 'react';
 import { useWrite } from '../data/useWrite.js';
-import { discardEdits, resendEdits } from '../db/edits.js';
+import { resendEdits, saveEdits } from '../db/edits.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
@@ -9,8 +9,11 @@ import { Notice } from '../ui/Notice.jsx';
 import { useToast } from '../ui/Toast.jsx';
 import { DiscardDialog } from './DiscardDialog.jsx';
 
-/** Either way on closes the screen, since what an open form was based on no longer stands. */
-export function RejectionNotice({ entries, rule, actions = [] }) {
+/**
+ * Either way on closes the screen, since what an open form was based on no longer stands. `unsaved` names a
+ * draft made over these records: it is discarded with them, and only Save, which includes it, sends them again.
+ */
+export function RejectionNotice({ entries, rule, unsaved, actions = [] }) {
   const texts = useTexts();
   const { t } = texts;
   const write = useWrite();
@@ -28,21 +31,29 @@ export function RejectionNotice({ entries, rule, actions = [] }) {
         goBack();
       },
     );
+  const discard = (store) =>
+    saveEdits(store, [], { discard: rejected, dropDrafts: unsaved ? [unsaved] : [] });
+  const deletions = rejected.every(({ data }) => data === null);
   return (
     <>
       <Notice
         tone="bad"
-        title={t('outbox.rejectedTitle')}
+        title={t(deletions ? 'outbox.deletionRejected' : 'outbox.rejectedTitle')}
         text={[...reasons].join(' ')}
         actions={[
           ...actions,
           { label: t('common.discard'), onPress: () => setAsking(true) },
-          { label: t('outbox.sendAgain'), onPress: () => settle(resendEdits, 'outbox.sentAgain') },
+          {
+            label: t('outbox.sendAgain'),
+            disabled: Boolean(unsaved),
+            onPress: () => settle(resendEdits, 'outbox.sentAgain'),
+          },
         ]}
       />
       {asking && (
         <DiscardDialog
-          onDiscard={() => settle(discardEdits, 'outbox.discarded')}
+          deletion={deletions}
+          onDiscard={() => settle(discard, 'outbox.discarded')}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,6 +1,6 @@
 // What the period results screen opens with: her draft of that period, and any conflict copy over it.
 import { readDraft } from '../db/drafts.js';
-import { readConflictCopies } from '../outbox/reads.js';
+import { readConflictCopies } from '../outbox/named.js';
 import { draftName, UNTOUCHED, withCopies } from './form.js';
 import { readPeriod, sheetOf } from './sheet.js';
 

@@ -1,8 +1,8 @@
 // One lesson or assessment in the timeline: its type, date, summary and sync state.
-import { countMarks, gradingProgress } from '@caderneta/core';
+import { gradingProgress } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { slotsText } from '../attendance/wording.js';
+import { lessonSummary, slotsText } from '../attendance/wording.js';
 import { gradingText } from '../grades/wording.js';
 import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
@@ -15,11 +15,11 @@ import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
 
 const WORDING = {
-  lesson: (texts, students, { data }) => ({
+  lesson: (texts, students, { data, slot }) => ({
     icon: 'account-check-outline',
-    type: slotsText(texts, [data.slot]),
-    summary: texts.t('attendance.presentOf', countMarks(students, data)),
-    detail: data.content,
+    type: slotsText(texts, [slot]),
+    summary: data ? lessonSummary(texts, students, data) : texts.t('outbox.deletionRejected'),
+    detail: data?.content,
   }),
   assessment: (texts, students, { data, results }, today) => ({
     icon: 'clipboard-text-outline',
@@ -30,7 +30,7 @@ const WORDING = {
       gradingProgress(
         students,
         data,
-        results.map((result) => result.data),
+        results.flatMap((result) => result.data ?? []),
       ),
       data.date > today,
     ),
@@ -48,7 +48,7 @@ export function TimelineRow({ classroom, item, today }) {
         <View style={layout.line}>
           <Icon name={icon} size={18} />
           <Text kind="label" color="navy" style={layout.fill}>
-            {dotted(type, texts.format.weekdayAndDay(item.data.date))}
+            {dotted(type, texts.format.weekdayAndDay(item.date))}
           </Text>
           <EntriesBadge entries={entries} />
         </View>

@@ -1,17 +1,28 @@
 // A class's lessons and assessments as one list, newest first.
-import { compareText, isInPeriod } from '@caderneta/core';
+import { compareText, isInPeriod, parseLessonKey } from '@caderneta/core';
 
 // On one day, assessments come above the lessons, and the later lesson above the earlier.
-const rank = ({ data }) => data.slot ?? Number.MAX_SAFE_INTEGER;
-const newestFirst = (a, b) =>
-  compareText(b.data.date, a.data.date) || rank(b) - rank(a) || compareText(a.key, b.key);
+const rank = ({ slot }) => slot ?? Number.MAX_SAFE_INTEGER;
+const newestFirst = (a, b) => compareText(b.date, a.date) || rank(b) - rank(a) || compareText(a.key, b.key);
 
-/** Entries; an assessment's also has the entries of its `results`. With no period, the whole year. */
+/**
+ * Takes entries, deleted ones included, and gives them with their `date`; a lesson's also has its `slot`, and an
+ * assessment's the entries of its `results`. With no period, the whole year.
+ */
 export function timelineOf({ lessons, assessments, results }, period) {
   return [
-    ...lessons.filter(({ data }) => !period || isInPeriod(period, data.date)),
+    ...lessons
+      // A lesson whose deletion was rejected is still in the school system.
+      .filter(({ data, rejection }) => data || rejection)
+      .map((entry) => ({ ...entry, ...parseLessonKey(entry.key) }))
+      .filter(({ date }) => !period || isInPeriod(period, date)),
     ...assessments
-      .filter(({ data }) => !period || data.periodId === period.id)
-      .map((entry) => ({ ...entry, results: results.filter(({ data }) => data.assessmentId === entry.key) })),
+      .filter(({ data }) => data && (!period || data.periodId === period.id))
+      .map((entry) => ({
+        ...entry,
+        date: entry.data.date,
+        // By key, since a cleared result has no data, and may not have been sent.
+        results: results.filter(({ key }) => key.startsWith(`${entry.key}/`)),
+      })),
   ].sort(newestFirst);
 }

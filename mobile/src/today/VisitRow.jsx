@@ -22,7 +22,6 @@ const SIGNS = {
 export function VisitRow({ visit, date, past, when }) {
   const texts = useTexts();
   const state = stateOf(visit, past);
-  // With no slots named, the roll call opens on the day's draft, or else on its first lesson.
   const open = () => openClass(visit.classId, 'roll-call', { date, slots: visit.opens.join(',') });
   return (
     <TouchableRipple role="button" onPress={open} style={styles.row}>

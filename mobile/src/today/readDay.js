@@ -36,6 +36,12 @@ function eventsOf(classes, date) {
   }));
 }
 
+/** What needs her first: a rejected lesson, then the unrecorded ones, then a draft, which knows its own slots. */
+function slotsToOpen({ slots, unrecorded }, { rejectedKey, drafted }) {
+  if (rejectedKey) return [parseLessonKey(rejectedKey).slot];
+  return unrecorded.length > 0 || drafted ? unrecorded : slots.map(({ slot }) => slot);
+}
+
 /**
  * `{ date, visits, events, schoolDay, nextDate }`. Each of the agenda's visits also has its class's `name` and
  * `partial`, says whether a lesson of it was `rejected` or is `drafted`, and which slots a tap `opens`.
@@ -51,8 +57,7 @@ export async function readDay(store, date) {
       partial,
       rejected: rejectedKey !== null,
       drafted: drafted === 1,
-      opens:
-        rejectedKey && visit.unrecorded.length === 0 ? [parseLessonKey(rejectedKey).slot] : visit.unrecorded,
+      opens: slotsToOpen(visit, row),
     };
   });
   return {

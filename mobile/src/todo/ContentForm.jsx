@@ -1,7 +1,7 @@
 // The content of a day's lessons, without the roll call around it.
-import { checkChange, isBlank } from '@caderneta/core';
+import { isBlank } from '@caderneta/core';
 import { ContentCard } from '../attendance/ContentCard.jsx';
-import { slotsOfForm } from '../attendance/opening.js';
+import { refusalOf, slotsOfForm } from '../attendance/form.js';
 import { slotsText } from '../attendance/wording.js';
 import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
 import { useToday } from '../data/useClock.js';
@@ -27,11 +27,7 @@ export function ContentForm({ classroom, opening }) {
   const draft = useDraft(opening.name, opening.saved, opening.restored);
   const { form } = draft;
   const count = form.lessons.length;
-  const problem = contentEdits(classroom.id, form)
-    .map((edit, index) =>
-      checkChange(edit, { classroom, today, held: { get: () => form.lessons[index].saved } }),
-    )
-    .find(Boolean);
+  const problem = refusalOf(classroom, form.lessons, contentEdits(classroom.id, form), today);
 
   async function save() {
     if (!(await draft.save((latest) => ({ edits: contentEdits(classroom.id, latest) })))) return;

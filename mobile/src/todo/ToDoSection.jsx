@@ -12,7 +12,7 @@ import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Row } from '../ui/Row.jsx';
-import { toDoLink } from './useToDo.js';
+import { draftLink, toDoLink } from './useToDo.js';
 import { countText, itemWords } from './wording.js';
 
 const FIRST_ROWS = 5;
@@ -30,10 +30,7 @@ const ICONS = {
 const LINKS = {
   unsent: () => '/unsent',
   period: ({ classId, key }) => classLink(classId, 'period-results', { periodId: key }),
-  draft: ({ classId, form, key, page, params, obstacle }) =>
-    obstacle
-      ? { pathname: '/to-do/draft', params: { classId, form, draft: key } }
-      : classLink(classId, page, params),
+  draft: (draft) => (draft.obstacle ? draftLink(draft) : classLink(draft.classId, draft.page, draft.params)),
   rollCall: ({ classId, date, slots }) => classLink(classId, 'roll-call', { date, slots: slots.join(',') }),
   grades: ({ classId, key }) => classLink(classId, 'assessments/[assessmentId]', { assessmentId: key }),
   content: ({ classId, date }) => classLink(classId, 'content', { date }),

@@ -1,4 +1,4 @@
-// To do as screens read it, and the way to its screen.
+// To do as screens read it, and the ways to its screens.
 import { KINDS } from '@caderneta/core';
 import { useClasses, useRead } from '../data/reads.js';
 import { useToday } from '../data/useClock.js';
@@ -6,6 +6,12 @@ import { useUnsentCounts } from '../outbox/reads.js';
 import { readToDo } from './readToDo.js';
 
 export const toDoLink = (classId) => ({ pathname: '/to-do', params: classId ? { classId } : {} });
+
+/** To a draft that can no longer be saved. */
+export const draftLink = ({ classId, form, key }) => ({
+  pathname: '/to-do/draft',
+  params: { classId, form, draft: key },
+});
 
 export function useToDo(classId) {
   const today = useToday();

@@ -1,6 +1,7 @@
 // Classes: where the app opens.
 import { router } from 'expo-router';
 import { RefreshControl, View } from 'react-native';
+import { useSession } from '../../../src/auth.jsx';
 import { useSyncNow, useSyncState } from '../../../src/data/useSync.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
 import { OverallBadge } from '../../../src/outbox/SyncBadge.jsx';
@@ -14,6 +15,7 @@ import { Page, Screen } from '../../../src/ui/Screen.jsx';
 
 export default function Classes() {
   const { t } = useTexts();
+  const { teacher } = useSession();
   const ready = useSyncState('ready');
   const lastSync = useLastSyncText();
   const { syncNow, syncing } = useSyncNow();
@@ -33,7 +35,8 @@ export default function Classes() {
       <Page
         refreshControl={<RefreshControl refreshing={syncing} onRefresh={syncNow} colors={[colors.navy]} />}
       >
-        <Overview />
+        {/* It keeps the last day on show while the next loads, which must not outlast its teacher. */}
+        <Overview key={teacher.id} />
       </Page>
       {/* A sync may fail at any moment. Above the lessons, this would push another class under her thumb. */}
       <View style={layout.column}>

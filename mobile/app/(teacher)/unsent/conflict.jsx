@@ -1,4 +1,5 @@
 // A conflict: how her copy differs from the version that stood, and the choice between them.
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWrite } from '../../../src/data/useWrite.js';
 import { settleConflicts } from '../../../src/db/log.js';
@@ -9,7 +10,7 @@ import { DiscardDialog } from '../../../src/outbox/DiscardDialog.jsx';
 import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
 import { isLocked } from '../../../src/outbox/locked.js';
 import { editInstead } from '../../../src/outbox/openRecord.js';
-import { useConflictGroups } from '../../../src/outbox/reads.js';
+import { useComparison } from '../../../src/outbox/reads.js';
 import { ShareRecordButton } from '../../../src/outbox/ShareRecordButton.jsx';
 import { differencesOf } from '../../../src/outbox/wording.js';
 import { Button } from '../../../src/ui/Button.jsx';
@@ -20,7 +21,7 @@ import { Notice } from '../../../src/ui/Notice.jsx';
 import { Footer, Page } from '../../../src/ui/Screen.jsx';
 
 export default function Conflict() {
-  return <GroupScreen groups={useConflictGroups()} Details={Details} />;
+  return <GroupScreen groups={useComparison(useLocalSearchParams().id)} Details={Details} />;
 }
 
 function Details({ group }) {
@@ -52,11 +53,13 @@ function Details({ group }) {
           <Notice tone="navy" icon="delete-outline" text={t(`outbox.conflict.deleted.${deletedBy}`)} />
         )}
         <Heading>{t('outbox.conflict.differences', { count: differences.length })}</Heading>
-        <RowCard>
-          {differences.map(({ id, ...difference }) => (
-            <Difference key={id} {...difference} />
-          ))}
-        </RowCard>
+        {differences.length > 0 && (
+          <RowCard>
+            {differences.map(({ id, ...difference }) => (
+              <Difference key={id} {...difference} />
+            ))}
+          </RowCard>
+        )}
         {deletedBy !== 'mine' && <ShareRecordButton group={group} datas={copies.map(({ mine }) => mine)} />}
       </Page>
       <Footer>
@@ -68,13 +71,23 @@ function Details({ group }) {
         />
         {!isLocked(group) && (
           <Button
-            label={t('outbox.conflict.openMine')}
+            label={t(
+              deletedBy === 'mine' && group.kind !== 'result'
+                ? 'outbox.conflict.openToDelete'
+                : 'outbox.conflict.openMine',
+            )}
             onPress={() => editInstead(group, { conflict: group.id })}
             style={layout.grow}
           />
         )}
       </Footer>
-      {asking && <DiscardDialog onDiscard={keepTheirs} onClose={() => setAsking(false)} />}
+      {asking && (
+        <DiscardDialog
+          deletion={deletedBy === 'mine'}
+          onDiscard={keepTheirs}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -46,7 +46,7 @@ function Details({ group }) {
             actions={[group.unassigned && { label: t('common.delete'), onPress: () => setAsking(true) }]}
           />
         )}
-        {section === 'rejected' && isLocked(group) && (
+        {section === 'rejected' && isLocked(group) && fields.length > 0 && (
           <Notice tone="navy" icon="lock-outline" text={t('outbox.why.closed')} />
         )}
         {deletions > 0 && (

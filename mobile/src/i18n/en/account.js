@@ -32,7 +32,7 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutWarning: 'Unsent records will be lost.',
-  signOutOffline: 'You are offline, and will need a connection to sign in again.',
+  signOutOffline: 'The server cannot be reached, and you will need it to sign in again.',
   signOutAnyway: 'Sign out anyway',
   losses: {
     pending_one: '{{count}} pending record',

@@ -36,6 +36,7 @@ export const classes = {
   component: 'Component',
   curriculumBase: 'Curriculum base',
   schoolYear: 'School year',
+  noPeriods: 'The school has not sent the periods yet',
   periods: 'Periods',
   calendar: 'Calendar',
   open: 'Open',

@@ -33,7 +33,7 @@ export const account = {
   signOut: 'Sair',
   signOutTitle: 'Sair da conta?',
   signOutWarning: 'Os registros não enviados serão perdidos.',
-  signOutOffline: 'Você está sem internet, e vai precisar dela para entrar de novo.',
+  signOutOffline: 'Não há conexão com o servidor, e você vai precisar dela para entrar de novo.',
   signOutAnyway: 'Sair mesmo assim',
   losses: {
     pending_one: '{{count}} registro pendente',

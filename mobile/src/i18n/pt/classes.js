@@ -36,6 +36,7 @@ export const classes = {
   component: 'Componente',
   curriculumBase: 'Base curricular',
   schoolYear: 'Ano letivo',
+  noPeriods: 'A escola ainda não informou os períodos',
   periods: 'Períodos',
   calendar: 'Calendário',
   open: 'Aberto',

@@ -4,9 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
-import { useRead, useReadOnce } from '../../../../src/data/reads.js';
+import { useReadOnce, useWithDeleted } from '../../../../src/data/reads.js';
 import { readDrafts } from '../../../../src/db/drafts.js';
-import { readEntries } from '../../../../src/db/records.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { MONTH } from '../../../../src/month/form.js';
 import { MonthForm } from '../../../../src/month/MonthForm.jsx';
@@ -35,9 +34,7 @@ function Chosen({ classroom }) {
   const month = isDate(`${params.month}-01`) ? params.month : nearest.slice(0, 7);
 
   const drafts = useReadOnce([classId, month], (store) => readDrafts(store, { classId, form: MONTH }));
-  const entries = useRead(['month', classId, month], { topics: ['lesson'], classId }, (store) =>
-    readEntries(store, classId, 'lesson', { prefix: month }),
-  );
+  const entries = useWithDeleted(classId, 'lesson', { prefix: month });
   return (
     <>
       <View style={layout.column}>

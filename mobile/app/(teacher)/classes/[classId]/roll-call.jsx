@@ -1,4 +1,4 @@
-// Roll call. Params: `date`, `slots` ("1", or "1,2" for a double lesson), and `conflict` or `move` to fill it in.
+// Roll call. Params: `date`, `slots` ("1", or "1,2" for a double lesson), and readOpening's `conflict`, `move` and `from`.
 import { isDate, localDate } from '@caderneta/core';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { readOpening } from '../../../../src/attendance/opening.js';
 import { RollCallForm } from '../../../../src/attendance/RollCallForm.jsx';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
-import { useEntries, useReadOnce } from '../../../../src/data/reads.js';
+import { useReadOnce, useWithDeleted } from '../../../../src/data/reads.js';
 import { useDevice } from '../../../../src/deviceParts.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { Spinner } from '../../../../src/ui/States.jsx';
@@ -32,11 +32,12 @@ function Chosen({ classroom }) {
     slots: [...new Set(params.slots?.match(/[1-9]\d?/g))].map(Number),
     conflict: params.conflict,
     move: params.move,
+    from: params.from,
   };
   const opening = useReadOnce([classroom.id, choice], (store) =>
     readOpening(store, classroom, choice, newId),
   );
-  const entries = useEntries(classroom.id, 'lesson', { prefix: choice.date });
+  const entries = useWithDeleted(classroom.id, 'lesson', { prefix: choice.date });
   if (!opening || !entries) return <Spinner />;
   return (
     <RollCallForm

@@ -52,6 +52,7 @@ function Rules({ classroom }) {
       </RowCard>
       <Heading>{t('classes.periods')}</Heading>
       <RowCard>
+        {classroom.periods.length === 0 && <Row title={t('classes.noPeriods')} />}
         {classroom.periods.map(({ id, name, startDate, endDate, weight, closed }) => (
           <Row
             key={id}

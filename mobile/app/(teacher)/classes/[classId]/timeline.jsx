@@ -3,7 +3,7 @@ import { periodById } from '@caderneta/core';
 import { useState } from 'react';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { PeriodTabs } from '../../../../src/classes/PeriodTabs.jsx';
-import { useEntries } from '../../../../src/data/reads.js';
+import { useWithDeleted } from '../../../../src/data/reads.js';
 import { useToday } from '../../../../src/data/useClock.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { openClass } from '../../../../src/links.js';
@@ -28,9 +28,9 @@ function History({ classroom }) {
   const { t } = useTexts();
   const today = useToday();
   const [periodId, setPeriodId] = useState('');
-  const lessons = useEntries(classroom.id, 'lesson');
-  const assessments = useEntries(classroom.id, 'assessment');
-  const results = useEntries(classroom.id, 'result');
+  const lessons = useWithDeleted(classroom.id, 'lesson');
+  const assessments = useWithDeleted(classroom.id, 'assessment');
+  const results = useWithDeleted(classroom.id, 'result');
   if (!lessons || !assessments || !results) return <Spinner />;
   return (
     <CardList
@@ -39,12 +39,14 @@ function History({ classroom }) {
       header={
         <>
           <SyncNotice />
-          <PeriodTabs
-            classroom={classroom}
-            before={[{ value: '', label: t('timeline.all') }]}
-            value={periodId}
-            onChange={setPeriodId}
-          />
+          {classroom.periods.length > 0 && (
+            <PeriodTabs
+              classroom={classroom}
+              before={[{ value: '', label: t('timeline.all') }]}
+              value={periodId}
+              onChange={setPeriodId}
+            />
+          )}
         </>
       }
       empty={

@@ -7,7 +7,7 @@ import { useAssessmentEntry, useResultEntries } from '../../../../../src/grades/
 import { ResultsEntry } from '../../../../../src/grades/ResultsEntry.jsx';
 import { readOpening } from '../../../../../src/grades/resultsOpening.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
-import { readConflictCopies } from '../../../../../src/outbox/reads.js';
+import { readConflictCopies } from '../../../../../src/outbox/named.js';
 import { Spinner } from '../../../../../src/ui/States.jsx';
 
 export default function Results() {
