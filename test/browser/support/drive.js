@@ -1,7 +1,8 @@
 // The whole product in one call, for scripts outside the test runner: benchmarks and screenshots.
+import { chromium } from '@playwright/test';
 import { startStack } from '../../support/stack.js';
 import { attachApp } from './app.js';
-import { launchChromium, PHONE } from './chromium.js';
+import { launchOptions, PHONE } from './chromium.js';
 
 export { buildWebExport } from './webExport.js';
 
@@ -14,8 +15,11 @@ export async function driveApp({ world, timing, ...phone }, script) {
   const keep = (part) => started.unshift(part) && part;
   try {
     const stack = keep(await startStack({ world, timing }));
-    const browser = keep(await launchChromium());
-    const page = await (await browser.newContext({ ...PHONE, ...phone })).newPage();
+    // A temporary profile on disk. Without one, each page that SQLite reads or writes is a call to another process.
+    const browser = keep(
+      await chromium.launchPersistentContext('', { ...launchOptions(), ...PHONE, ...phone }),
+    );
+    const [page] = browser.pages();
     const app = keep(await attachApp(page, { world, serverUrl: stack.server.url }));
     try {
       return await script({ app, page, stack, school: stack.school, world });
