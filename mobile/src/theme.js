@@ -1,5 +1,6 @@
 // The design tokens, and the same values as react-native-paper's theme. LOOK.md explains them.
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+// DefaultTheme is Material 3's light one. Its other name is unknown to Paper's Babel plugin, and ships all of Paper.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const colors = {
   navy: '#17365F',
@@ -49,11 +50,11 @@ export const typeScale = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: corners.control,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.navy,
     onPrimary: colors.onNavy,
     primaryContainer: colors.navySoft,

@@ -12,6 +12,11 @@ const SETTINGS = { EXPO_PUBLIC_SERVER_URL: 'https://caderneta.example' };
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
+async function megabytesOf(output, paths) {
+  const files = await Promise.all([...paths].map((path) => stat(join(output, path))));
+  return (files.reduce((sum, { size }) => sum + size, 0) / 1e6).toFixed(2);
+}
+
 async function check(output, platform) {
   const folder = join(output, '_expo/static/js', platform);
   const maps = (await readdir(folder)).filter((name) => name.endsWith('.map'));
@@ -19,10 +24,15 @@ async function check(output, platform) {
 
   const map = join(folder, maps[0]);
   const { sources } = JSON.parse(await readFile(map, 'utf8'));
-  const megabytes = (await stat(map.replace(/\.map$/, ''))).size / 1e6;
+  const { fileMetadata } = JSON.parse(await readFile(join(output, 'metadata.json'), 'utf8'));
+  const { bundle, assets } = fileMetadata[platform];
+  const code = await megabytesOf(output, [bundle]);
+  const media = await megabytesOf(output, new Set(assets.map(({ path }) => path)));
   const problems = sourceProblems(sources);
   const verdict = problems.length === 0 ? 'nothing of dev/, test/ or bench/' : 'FAILED';
-  console.log(`${platform}: ${megabytes.toFixed(1)} MB from ${sources.length} files; ${verdict}`);
+  console.log(
+    `${platform}: ${code} MB of code from ${sources.length} files, ${media} MB of assets; ${verdict}`,
+  );
   for (const problem of problems) console.error(`  ${problem}`);
   if (problems.length > 0) process.exitCode = 1;
 }

@@ -34,6 +34,11 @@ test('the bundle check names each path that must not ship, however it is written
   }
 });
 
+test('the bundle check names a library that came in whole', () => {
+  const path = '/node_modules/react-native-paper/lib/module/index.js';
+  assert.deepEqual(sourceProblems([...APP, path]), [`not needed: ${path}`]);
+});
+
 test('the bundle check refuses a map that is not of the app', () => {
   assert.equal(sourceProblems([]).length, APP.length);
 });

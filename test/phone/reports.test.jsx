@@ -6,7 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import { smallWorld } from '../../dev/sample/smallWorld.js';
 import { newPhone, press } from './support/app.jsx';
 
-jest.mock('xlsx', () => {
+// Jest cannot load an .mjs file, so it gets the library's CommonJS build.
+jest.mock('xlsx/xlsx.mjs', () => {
   globalThis.xlsxWasLoaded = true;
   return jest.requireActual('xlsx');
 });

@@ -127,8 +127,9 @@ export const spreadsheetName = ({ classroom, span }, today) =>
 
 /** Gives what `files.share` takes. */
 export async function spreadsheetFile(texts, report, today) {
-  // On demand: the library is large, and most days she exports nothing.
-  const { utils, write } = await import('xlsx');
+  // On demand: the library is large, and most days she exports nothing. This build of it leaves out the old
+  // code pages, which only reading needs.
+  const { utils, write } = await import('xlsx/xlsx.mjs');
   const { t } = texts;
   const book = utils.book_new();
   const addSheet = (name, rows, widths) =>
