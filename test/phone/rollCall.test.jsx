@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { newPhone, press, type } from './support/app.jsx';
 import { setConnected } from './support/radio.js';
 
@@ -136,4 +136,22 @@ describe('when a native call fails', () => {
     await phone.submitSignIn();
     await reachesTheServer();
   });
+});
+
+test('Undo shows above a keyboard that was open before it', async () => {
+  await takeRollCall();
+  const frame = { persist: jest.fn(), nativeEvent: { layout: { y: 0, height: 800 } } };
+  await act(async () => {
+    for (const { children } of screen.UNSAFE_getAllByType(KeyboardAvoidingView))
+      children[0].props.onLayout(frame);
+    for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
+      DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500, height: 300 } });
+    }
+  });
+  await press('Todos presentes');
+  const paddings = [];
+  for (let view = await screen.findByText('Desfazer'); view; view = view.parent) {
+    if (view.type === 'View') paddings.push(StyleSheet.flatten(view.props.style)?.paddingBottom);
+  }
+  expect(paddings).toContain(300);
 });
