@@ -10,6 +10,7 @@ const SERVER = ['**/server/**', '@caderneta/server'];
 const MOBILE = ['**/mobile/**', '@caderneta/mobile'];
 const REACT = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', '*.jsx'];
 const ON_THE_PHONE = [...NEVER_SHIPPED, ...SERVER, 'node:*', '**/app/**'];
+const COMPILER_SKIPS = ['todo', 'invariant', 'syntax', 'hooks', 'capitalized-calls', 'rule-suppression'];
 
 const forbidImports = (files, group) => ({
   files,
@@ -67,6 +68,11 @@ export default defineConfig([
   },
   { files: ['**/*.test.jsx', 'test/phone/**'], languageOptions: { globals: globals.jest } },
   { files: ['{core,mobile}/**'], ignores: TESTS, rules: { ...missingInHermes, 'no-console': 'error' } },
+  // What React Compiler cannot compile it skips in silence, and a skipped hook redraws every row at each tap.
+  {
+    files: ['mobile/**'],
+    rules: Object.fromEntries(COMPILER_SKIPS.map((name) => [`react-hooks/${name}`, 'error'])),
+  },
   forbidImports(['core/**'], [...NEVER_SHIPPED, ...SERVER, ...MOBILE, ...REACT, 'node:*']),
   forbidImports(['server/**'], [...NEVER_SHIPPED, ...MOBILE]),
   forbidImports(['mobile/**'], ON_THE_PHONE),
