@@ -9,7 +9,7 @@ import { readClasses, readClassroom } from '../db/reference.js';
 /**
  * A live read: `read(store)` runs again when reference data or one of `topics` changes (in `classId`, if
  * given). It is undefined while loading, and a failure goes to the route's error boundary. A screen that is
- * covered by another reads nothing until it shows again.
+ * covered by another lets the one on top read first (see readCache.js).
  */
 export function useRead(key, { topics = [], classId }, read) {
   const { store } = useSession();
