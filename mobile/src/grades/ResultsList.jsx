@@ -7,10 +7,10 @@ import { RestoredDraftNotice } from '../data/DraftNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { Button } from '../ui/Button.jsx';
-import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Progress } from '../ui/Progress.jsx';
+import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { editAssessment } from './actions.js';
@@ -23,7 +23,7 @@ export const ResultsList = memo(function ResultsList({ students, entries, chain,
   const { t } = useTexts();
   const byStudent = new Map(entries.map((entry) => [studentIdOf(entry), entry]));
   return (
-    <CardList
+    <RollList
       {...chain.listProps}
       data={students}
       renderItem={({ item }) => <ResultRow student={item} entry={byStudent.get(item.id)} onOpen={onOpen} />}

@@ -20,10 +20,10 @@ export function createFieldChain() {
 
   function reveal() {
     if (!following || !list || view.height === 0) return;
-    const content = list.getScrollResponder().getInnerViewRef();
+    const content = list.getInnerViewRef();
     fields.get(current)?.input.measureLayout(content, (_left, top, _width, height) => {
       const offset = offsetShowing({ top, height }, view);
-      if (Math.abs(offset - view.offset) >= 1) list?.scrollToOffset({ offset });
+      if (Math.abs(offset - view.offset) >= 1) list?.scrollTo({ y: offset });
     });
   }
 
@@ -74,8 +74,7 @@ export function createFieldChain() {
       ref(mounted) {
         list = mounted;
       },
-      // A row once drawn stays: dropping the one with the cursor would close the keypad.
-      windowSize: 201,
+      scrollEventThrottle: 16,
       // The keyboard opens after the field has the cursor, and takes half of the list's height.
       onLayout({ nativeEvent }) {
         view.height = nativeEvent.layout.height;

@@ -9,8 +9,8 @@ function listOf(count, closed = []) {
   const { listProps } = chain;
   chain.arrange(Array.from({ length: count }, (_, id) => ({ id, open: !closed.includes(id) })));
   listProps.ref({
-    getScrollResponder: () => ({ getInnerViewRef: () => ({}) }),
-    scrollToOffset({ offset }) {
+    getInnerViewRef: () => ({}),
+    scrollTo({ y: offset }) {
       seen.offset = offset;
       listProps.onScroll({ nativeEvent: { contentOffset: { y: offset } } });
     },

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { createFieldChain } from './fieldChain.js';
 
 /**
- * Spread `chain.listProps` on the CardList, and hand `chain` to each field and to NextButton. Next stops at
+ * Spread `chain.listProps` on the RollList, and hand `chain` to each field and to NextButton. Next stops at
  * the students for whom `isOpen(student)` holds. `firstId` takes the cursor on opening.
  */
 export function useFieldChain(students, isOpen, firstId = null) {

@@ -31,9 +31,19 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// A list asks for the same few labels in every row, and i18next would look each one up anew.
+function rememberingPlainTexts(t) {
+  const known = new Map();
+  return (key, options) => {
+    if (options) return t(key, options);
+    if (!known.has(key)) known.set(key, t(key));
+    return known.get(key);
+  };
+}
+
 const textsIn = (language) => ({
   language,
-  t: i18n.getFixedT(language),
+  t: rememberingPlainTexts(i18n.getFixedT(language)),
   format: createFormat(LANGUAGES[language].locale),
 });
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useFieldChain } from '../grades/useFieldChain.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { CardList } from '../ui/Card.jsx';
+import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useToast } from '../ui/Toast.jsx';
@@ -78,10 +78,10 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
 
   return (
     <>
-      <CardList
-        {...(inBoxes ? chain.listProps : { windowSize: 5 })}
+      <RollList
+        {...(inBoxes && chain.listProps)}
         data={sheet.rows}
-        initialNumToRender={8}
+        firstRows={8}
         renderItem={({ item }) => (
           <Line
             sheet={sheet}

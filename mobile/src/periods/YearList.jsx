@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { SyncNotice } from '../outbox/SyncNotice.jsx';
-import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
+import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { FigureLine } from './ResultLine.jsx';
@@ -96,7 +96,7 @@ export function YearList({ classroom, years }) {
   const open = years.find(({ student }) => student.id === openId);
   return (
     <>
-      <CardList
+      <RollList
         data={years}
         keyExtractor={({ student }) => student.id}
         renderItem={({ item }) => <YearLine classroom={classroom} year={item} onOpen={setOpenId} />}
@@ -108,8 +108,7 @@ export function YearList({ classroom, years }) {
             text={t('periods.askOffice')}
           />
         }
-        initialNumToRender={6}
-        windowSize={5}
+        firstRows={6}
       />
       {open && <YearDialog classroom={classroom} year={open} onClose={() => setOpenId(null)} />}
     </>

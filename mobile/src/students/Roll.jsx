@@ -8,9 +8,9 @@ import { useToday } from '../data/useClock.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { SyncNowButton } from '../outbox/SyncNowButton.jsx';
 import { Badge } from '../ui/Badge.jsx';
-import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { Icon } from '../ui/Icon.jsx';
+import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { openStudent } from './openStudent.js';
@@ -28,7 +28,7 @@ export function Roll({ classroom }) {
     <Text kind="small">{t('students.attendanceIn', { period: period.name })}</Text>
   );
   return (
-    <CardList
+    <RollList
       data={students}
       renderItem={({ item: student }) => (
         <RollLine
@@ -44,8 +44,7 @@ export function Roll({ classroom }) {
           <SyncNowButton />
         </EmptyState>
       }
-      initialNumToRender={13}
-      windowSize={5}
+      firstRows={13}
     />
   );
 }

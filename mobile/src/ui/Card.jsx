@@ -40,6 +40,9 @@ export function CardList({ data, renderItem, header, footer, empty, ...props }) 
       keyboardShouldPersistTaps="handled"
       // Android would detach a field that scrolls out of sight, and close the keyboard with it.
       removeClippedSubviews={false}
+      // Her first tap waits for the batch that is being drawn.
+      maxToRenderPerBatch={4}
+      strictMode
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 // A month of days, in the app's language and look.
-import { createContext, use, useState } from 'react';
+import { addDays, eachDate, weekdayOf } from '@caderneta/core';
+import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { useToday } from '../data/useClock.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, sizes, space } from '../theme.js';
@@ -11,7 +11,14 @@ import { layout } from './layout.js';
 import { MonthStepper } from './MonthStepper.jsx';
 import { Text } from './Text.jsx';
 
-const DaysContext = createContext(null);
+/** Sunday to Saturday, so the first and the last may hold days of other months. */
+function weeksOf(month) {
+  const first = `${month}-01`;
+  return [0, 7, 14, 21, 28, 35]
+    .map((days) => addDays(first, days - weekdayOf(first)))
+    .filter((sunday) => sunday.slice(0, 7) <= month)
+    .map((sunday) => eachDate(sunday, addDays(sunday, 6)));
+}
 
 /**
  * `describe(date)` gives `{ tone?, icon?, label? }`, the label being what a screen reader adds to the date.
@@ -36,16 +43,24 @@ export function MonthCalendar({ date, from, to, describe, legend = [], onPick, o
           </Text>
         ))}
       </View>
-      <DaysContext value={{ today, chosen: onPick && date, describe, onPick }}>
-        <Calendar
-          key={month}
-          current={`${month}-01`}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={Day}
-          theme={CALENDAR_THEME}
-        />
-      </DaysContext>
+      {weeksOf(month).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day) =>
+            day.startsWith(month) ? (
+              <Day
+                key={day}
+                date={day}
+                {...describe(day)}
+                isToday={day === today}
+                chosen={Boolean(onPick) && day === date}
+                onPick={onPick}
+              />
+            ) : (
+              <View key={day} style={styles.day} />
+            ),
+          )}
+        </View>
+      ))}
       <View style={[layout.wrap, styles.legend]}>
         {legend.map(({ tone, icon, label }) => (
           <View key={label} style={[layout.line, styles.entry]}>
@@ -62,19 +77,15 @@ export function MonthCalendar({ date, from, to, describe, legend = [], onPick, o
   );
 }
 
-const NoHeader = () => null;
-
-function Day({ date: { dateString: date, day } }) {
+function Day({ date, tone, icon, label, isToday, chosen, onPick }) {
   const { format } = useTexts();
-  const { today, chosen, describe, onPick } = use(DaysContext);
-  const { tone, icon, label } = describe(date);
-  const ink = date === chosen ? 'onNavy' : (tone ?? 'quiet');
+  const ink = chosen ? 'onNavy' : (tone ?? 'quiet');
   const name = [format.longDay(date), label].filter(Boolean).join(', ');
-  const look = [styles.day, grounds[tone], date === today && styles.today, date === chosen && styles.chosen];
+  const look = [styles.day, grounds[tone], isToday && styles.today, chosen && styles.chosen];
   const face = (
     <>
       <Text kind={tone ? 'strong' : 'body'} color={ink} maxFontSizeMultiplier={1.3}>
-        {day}
+        {Number(date.slice(8))}
       </Text>
       {icon && <Icon name={icon} color={ink} size={12} />}
     </>
@@ -95,20 +106,23 @@ function Day({ date: { dateString: date, day } }) {
   );
 }
 
-const CALENDAR_THEME = { weekVerticalMargin: 1, calendarBackground: colors.card };
 const centred = { alignItems: 'center', justifyContent: 'center' };
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingHorizontal: space.xs, paddingBottom: space.xs },
   weekday: { flex: 1, textAlign: 'center' },
+  week: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: 1 },
   day: {
     ...centred,
-    alignSelf: 'stretch',
+    flex: 1,
     height: sizes.target,
     marginHorizontal: 1,
+    // With a border of its own, today would be wider than its neighbours.
+    borderWidth: 2,
+    borderColor: 'transparent',
     borderRadius: corners.control,
   },
-  today: { borderWidth: 2, borderColor: colors.gold },
+  today: { borderColor: colors.gold },
   chosen: { backgroundColor: colors.navy },
   pressed: { opacity: 0.6 },
   legend: { paddingHorizontal: space.md, paddingTop: space.sm, columnGap: space.lg },

@@ -8,6 +8,6 @@ export function Text({ kind = 'body', color, style, ...props }) {
 }
 
 const kinds = StyleSheet.create(typeScale);
-const inks = StyleSheet.create(
+export const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
