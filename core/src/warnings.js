@@ -109,8 +109,17 @@ export function warningsOf({ classroom: { rule }, student, period, lessons, stan
   ].filter(Boolean);
 }
 
-const URGENCY = ['absenceRun', 'lowAttendance', 'monthAbsences', 'belowPass'];
-const urgencyOf = ({ warnings }) => URGENCY.indexOf(warnings[0].kind);
+// The kinds, the most urgent first, and how grave one of each is.
+const GRAVITY = {
+  absenceRun: ({ days }) => days,
+  lowAttendance: ({ percent }) => -percent,
+  monthAbsences: ({ months }) => months.at(-1).percent,
+  belowPass: ({ value }) => -value,
+};
+const URGENCY = Object.keys(GRAVITY);
+
+const byUrgency = ({ warnings: [a] }, { warnings: [b] }) =>
+  URGENCY.indexOf(a.kind) - URGENCY.indexOf(b.kind) || GRAVITY[b.kind](b) - GRAVITY[a.kind](a);
 
 /** `[{ student, warnings }]` from a period's `standings`: the most urgent first, and nobody who has left. */
 export const needingAttention = ({ standings, ...context }) =>
@@ -121,4 +130,4 @@ export const needingAttention = ({ standings, ...context }) =>
       return { student, warnings: warningsOf({ ...context, student, standing }) };
     })
     .filter(({ warnings }) => warnings.length > 0)
-    .sort((a, b) => urgencyOf(a) - urgencyOf(b) || a.student.rollNumber - b.student.rollNumber);
+    .sort((a, b) => byUrgency(a, b) || a.student.rollNumber - b.student.rollNumber);

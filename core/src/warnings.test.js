@@ -187,3 +187,14 @@ test('the list puts the most urgent first, and leaves out who is fine or has lef
     ],
   );
 });
+
+test('among equal warnings the lowest result comes first, then roll order', () => {
+  const classroom = aClassroom({ students: [aStudent(1), aStudent(2), aStudent(3)] });
+  const context = { classroom, period: classroom.periods[0], lessons: [], today: TODAY };
+  const results = [5.9, 5.9, 1].map((grade, i) => aResult('a', grade, { studentId: `s${i + 1}` }));
+  const standings = standingsOf({ ...context, assessments: [anAssessment('a')], results });
+  assert.deepEqual(
+    needingAttention({ ...context, standings }).map(({ student }) => student.id),
+    ['s3', 's1', 's2'],
+  );
+});

@@ -27,16 +27,23 @@ const SHORTCUTS = Object.entries({
 
 // With less room than this for her size of text, the longest words would break, so there is a column less.
 const NARROWEST = 310;
+const ICON_BESIDE_LABEL = 350;
 
 export function ClassPages({ classId }) {
   const { t } = useTexts();
   const { width, fontScale } = useWindowDimensions();
   const cramped = width / fontScale < NARROWEST;
+  const stacked = !cramped && width / fontScale < ICON_BESIDE_LABEL;
   return (
     <View style={[layout.wrap, styles.pages]}>
       {TILES.map(([page, icon]) => (
         <View key={page} style={cramped ? styles.whole : layout.half}>
-          <Tile icon={icon} label={t(`classes.pages.${page}`)} onPress={() => openClass(classId, page)} />
+          <Tile
+            icon={icon}
+            stacked={stacked}
+            label={t(`classes.pages.${page}`)}
+            onPress={() => openClass(classId, page)}
+          />
         </View>
       ))}
       <Card style={styles.shortcuts}>

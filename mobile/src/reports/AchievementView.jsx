@@ -6,7 +6,8 @@ import { CardList } from '../ui/Card.jsx';
 import { Table } from '../ui/Table.jsx';
 import { spreadOf } from './achievement.js';
 import { gradeCell, gradeWidth, standingCell, studentRow } from './cells.js';
-import { ChartCard, Legend } from './parts.jsx';
+import { shortConcept } from './concepts.js';
+import { ChartCard, ConceptKey, Legend } from './parts.jsx';
 import { NotesCard, StudentNotes } from './StudentNotes.jsx';
 import { passMarkText, proseOf, remarksText, resultsLegend } from './wording.js';
 
@@ -40,6 +41,7 @@ export function AchievementView({ report, header }) {
         <>
           {header}
           <Spread rule={report.classroom.rule} part={report.parts.findLast((part) => part.hasResults)} />
+          <ConceptKey rule={report.classroom.rule} />
         </>
       }
       footer={
@@ -99,7 +101,7 @@ function Spread({ rule, part }) {
   const values = part.standings.map(({ value }) => value).filter((value) => value !== null);
   const bands = spreadOf(rule, values);
   const bars = bands.map(({ from, count }) => ({
-    label: isNumeric(rule) ? format.number(from) : from,
+    label: isNumeric(rule) ? format.number(from) : shortConcept(rule, from),
     spoken: isNumeric(rule) ? t('reports.results.band', { value: format.number(from) }) : from,
     value: count,
     text: String(count),

@@ -4,8 +4,15 @@ import { useTexts } from '../i18n/useTexts.js';
 import { WARNING_LOOKS, warningText } from '../students/wording.js';
 import { Table } from '../ui/Table.jsx';
 import { Text } from '../ui/Text.jsx';
-import { attendanceColumns, gradeWidth, percentCell, standingCell, studentRow } from './cells.js';
-import { Legend } from './parts.jsx';
+import {
+  attendanceColumns,
+  fittedColumn,
+  gradeWidth,
+  percentCell,
+  standingCell,
+  studentRow,
+} from './cells.js';
+import { ConceptKey, Legend } from './parts.jsx';
 import { NotesCard } from './StudentNotes.jsx';
 import { councilLegend } from './wording.js';
 
@@ -16,7 +23,7 @@ export function CouncilView({ report, header }) {
   const width = gradeWidth(rule);
   const worded = (warnings) => warnings.map((warning) => warningText(texts, rule, warning));
   const columns = [
-    { title: t('reports.council.warnings'), width: 48 },
+    fittedColumn(t('reports.council.warnings')),
     { title: t('reports.results.result'), width },
     ...attendanceColumns(texts),
     { title: t('reports.council.yearPercent'), width: 78 },
@@ -61,6 +68,7 @@ export function CouncilView({ report, header }) {
             <Text kind="label">{t('reports.council.flagged', { count: noted.length })}</Text>
             <Text kind="small">{t('reports.council.hint')}</Text>
           </View>
+          <ConceptKey rule={rule} />
         </>
       }
       footer={

@@ -4,7 +4,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
-import { headerOf, spreadsheetName } from './spreadsheet.js';
+import { spreadsheetName } from './spreadsheet.js';
 
 export function ExportSummary({ report, today }) {
   const texts = useTexts();
@@ -25,7 +25,7 @@ export function ExportSummary({ report, today }) {
           t('reports.export.columns', { count: report.assessments.length }),
         )}
       >
-        <Text kind="small">{t('reports.export.header', { titles: dotted(...headerOf(texts, report)) })}</Text>
+        <Text kind="small">{t('reports.export.resultsDetail')}</Text>
       </Row>
       <Row icon="book-cog-outline" title={sheet('planSheet')} detail={t('reports.export.planDetail')} />
     </RowCard>

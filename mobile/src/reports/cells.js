@@ -2,9 +2,10 @@
 import { displayName, MINIMUM_ATTENDANCE } from '@caderneta/core';
 import { openStudent } from '../students/openStudent.js';
 import { WARNING_LOOKS } from '../students/wording.js';
+import { shortConcept } from './concepts.js';
 import { enrolmentNote, gradeText, isProvisional, resultText } from './wording.js';
 
-const LETTER_WIDTH = 10;
+const [LETTER_WIDTH, TITLE_LETTER_WIDTH] = [10, 8];
 
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
@@ -32,7 +33,10 @@ export function percentCell({ t, format }, percent) {
 export function gradeCell(texts, rule, grade) {
   const text = gradeText(texts, rule, grade);
   if (grade.exempt) return { text, label: texts.t('common.exempt') };
-  return { text, label: grade.value === null ? texts.t('reports.results.none') : text };
+  return {
+    text: shortConcept(rule, text),
+    label: grade.value === null ? texts.t('reports.results.none') : text,
+  };
 }
 
 /** `standing` is undefined in a period that the student had no part in. */
@@ -40,7 +44,7 @@ export function standingCell(texts, rule, standing = { value: null }) {
   const { t } = texts;
   const { belowPass } = standing;
   return {
-    text: resultText(texts, rule, standing),
+    text: shortConcept(rule, resultText(texts, rule, standing)),
     strong: true,
     ...(belowPass && WARNING_LOOKS.belowPass),
     label: spoken(
@@ -52,8 +56,11 @@ export function standingCell(texts, rule, standing = { value: null }) {
   };
 }
 
-/** A concept may be a phrase, and must not be cut. */
-export const gradeWidth = (rule) => Math.max(76, ...rule.concepts.map(({ length }) => length * LETTER_WIDTH));
+/** A concept may be a word, and must not be cut. */
+export const gradeWidth = (rule) =>
+  Math.max(76, ...rule.concepts.map((concept) => shortConcept(rule, concept).length * LETTER_WIDTH));
+
+export const fittedColumn = (title) => ({ title, width: title.length * TITLE_LETTER_WIDTH });
 
 export const attendanceColumns = ({ t }) => [
   { title: t('reports.attendance.percent'), width: 78 },

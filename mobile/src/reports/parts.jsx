@@ -7,6 +7,7 @@ import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
+import { shortConcepts } from './concepts.js';
 import { useRecords } from './useRecords.js';
 
 /** Shows `Content` once the class's records are read. */
@@ -32,6 +33,11 @@ export function ChartCard({ title, detail, ...chart }) {
       <BarChart label={title} {...chart} />
     </Card>
   );
+}
+
+export function ConceptKey({ rule }) {
+  const notes = [...shortConcepts(rule)].map(([concept, short]) => `${short}: ${concept}`);
+  return notes.length > 0 ? <Legend notes={notes} /> : null;
 }
 
 export function Legend({ notes }) {

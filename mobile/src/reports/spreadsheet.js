@@ -53,12 +53,6 @@ function columnTitles(assessments) {
   });
 }
 
-export const headerOf = ({ t }, { assessments }) => [
-  t('reports.export.name'),
-  ...columnTitles(assessments),
-  t('reports.export.attendance'),
-];
-
 function resultRows(texts, { classroom: { rule }, span, assessments, rows }) {
   const { t } = texts;
   function gradeCell({ value, exempt }) {
@@ -70,7 +64,7 @@ function resultRows(texts, { classroom: { rule }, span, assessments, rows }) {
     return left ? `${displayName(student)} (${left})` : displayName(student);
   }
   return [
-    headerOf(texts, { assessments }),
+    [t('reports.export.name'), ...columnTitles(assessments), t('reports.export.attendance')],
     ...rows.map(({ student, grades, percent }) => [
       nameCell(student),
       ...grades.map(gradeCell),

@@ -36,7 +36,7 @@ export function StudentResults({ profile }) {
           {year.average !== null && <Forecast profile={profile} />}
         </Card>
       )}
-      {classroom.rule.form === 'concept' && (
+      {classroom.rule.form === 'concept' && periods.length > 1 && (
         <RowCard>
           {periods.map((each) => (
             <Fact

@@ -6,9 +6,15 @@ import { Icon } from './Icon.jsx';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
-export function Tile({ icon, label, onPress }) {
+/** `stacked` puts the icon over the label, for where the two do not fit side by side. */
+export function Tile({ icon, label, stacked = false, onPress }) {
   return (
-    <TouchableRipple borderless role="button" onPress={onPress} style={styles.tile}>
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={onPress}
+      style={[styles.tile, stacked && styles.stacked]}
+    >
       <>
         <Icon name={icon} />
         <Text kind="strong" style={layout.shrink}>
@@ -20,11 +26,8 @@ export function Tile({ icon, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  // A tile whose label is too long for half the width takes the whole line.
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -35,4 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     backgroundColor: colors.card,
   },
+  stacked: { flexDirection: 'column', gap: 2, padding: space.sm },
 });

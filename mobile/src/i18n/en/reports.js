@@ -122,7 +122,7 @@ export const reports = {
     sheet: 'Sheet “{{name}}”',
     columns_one: '{{count}} assessment',
     columns_other: '{{count}} assessments',
-    header: 'Columns: {{titles}}',
+    resultsDetail: 'Name, a column for each assessment, and attendance',
     resultsSheet: 'Results',
     planSheet: 'Assessments',
     planDetail: 'Each one’s date, instrument and weight, and the class’s rule',

@@ -117,7 +117,7 @@ export const reports = {
     sheet: 'Aba “{{name}}”',
     columns_one: '{{count}} avaliação',
     columns_other: '{{count}} avaliações',
-    header: 'Colunas: {{titles}}',
+    resultsDetail: 'Nome, uma coluna por avaliação e frequência',
     resultsSheet: 'Resultados',
     planSheet: 'Avaliações',
     planDetail: 'Data, instrumento e peso de cada uma, e as regras da turma',
