@@ -44,9 +44,9 @@ export function outlookOf(rule, results, weightsLeft) {
   return { status: 'needs', needed: unscale(needed, places) };
 }
 
-/** Whether a result is still partial. */
-export const isUnderWay = (period, standing, today) =>
-  !period.closed && today <= period.endDate && standing.state === 'draft';
+/** Whether a result is still partial. The last tests are often graded after the period's end. */
+export const isUnderWay = (period, { state, incomplete, source }, today) =>
+  !period.closed && state === 'draft' && (today <= period.endDate || (incomplete && source !== 'override'));
 
 function phaseOf(student, period, standing, today) {
   if (standing?.value != null) return isUnderWay(period, standing, today) ? 'underWay' : 'finished';

@@ -27,11 +27,17 @@ const PERIODS = [
   ['2026-09-01', '2026-12-18', 4],
 ].map(([startDate, endDate, weight], i) => ({ id: `p${i + 1}`, startDate, endDate, weight, closed: false }));
 
-/** One grade for each period, or null. */
-function year(grades, today, { periodResults, periods = PERIODS, students = [aStudent(1)], rule } = {}) {
+/** One grade for each period, or null. `ungraded` are further assessments. */
+function year(
+  grades,
+  today,
+  { periodResults, periods = PERIODS, students = [aStudent(1)], rule, ungraded = [] } = {},
+) {
   const [found] = yearsOf({
     classroom: { ...aClassroom({ students, rule }), periods },
-    assessments: periods.map(({ id, startDate }) => anAssessment(id, { periodId: id, date: startDate })),
+    assessments: periods
+      .map(({ id, startDate }) => anAssessment(id, { periodId: id, date: startDate }))
+      .concat(ungraded),
     results: grades.map((grade, index) => aResult(periods[index].id, grade)),
     periodResults,
     today,
@@ -82,6 +88,14 @@ test('a period under way is in the average, and still among those left', () => {
   assert.deepEqual(year([5, 5], '2026-08-31'), ['finished underWay toCome', 5, '6.4 p2 p3', '7.4 p3']);
   assert.deepEqual(year([5, 5], '2026-09-01'), ['finished finished toCome', 5, '7.4 p3', null]);
   assert.deepEqual(year([5, 5, 10], '2026-09-10'), ['finished finished underWay', 7, '7.4 p3', 'reached']);
+});
+
+test('a period that has ended with a test still to grade is partial, until she completes it', () => {
+  const ungraded = [anAssessment('final', { periodId: 'p3', date: '2026-12-17' })];
+  const partial = ['finished finished underWay', 6.6, '7.4 p3', 'reached'];
+  assert.deepEqual(year([5, 5, 9], '2026-12-19', { ungraded }), partial);
+  const periodResults = [aPeriodResult({ periodId: 'p3', computed: 9, state: 'complete' })];
+  assert.equal(year([5, 5, 9], '2026-12-19', { ungraded, periodResults })[2], 'reached');
 });
 
 test('a result marked complete is finished before its period ends', () => {
