@@ -196,6 +196,15 @@ describe('a period result', () => {
   gives('ok', 'needs none under the manual formula', periodResult({ override: 8 }), {
     rule: { formula: 'manual' },
   });
+  const entered = { records: [assessment(), result(), periodResult({ override: 8 })] };
+  gives(
+    'ok',
+    'keeps in draft an entry made before the rule computed',
+    periodResult({ override: 8 }),
+    entered,
+  );
+  gives('noteRequired', 'needs a note to submit that entry', submitted({ override: 8 }), entered);
+  gives('noteRequired', 'cannot lose its note', periodResult({ override: 7.25 }), misfit);
   gives('gradeOffStep', 'has its override on the step', periodResult(noted(7.25)));
   gives('ok', "may keep an earlier rule's override in draft", periodResult(noted(7.25)), misfit);
   gives('gradeOffStep', 'cannot submit that override', submitted(noted(7.25)), misfit);

@@ -13,12 +13,11 @@ import { openPeriodProblem } from './shared.js';
 
 function entriesProblem(rule, data, before) {
   // A value that an earlier rule allowed may stay in the record, flagged, but cannot be submitted.
-  const toCheck = (field) =>
-    isBlank(data[field]) || (data.state !== 'submitted' && data[field] === before?.[field])
-      ? null
-      : data[field];
+  const stays = (field) => data.state !== 'submitted' && (data[field] ?? null) === (before?.[field] ?? null);
+  const toCheck = (field) => (isBlank(data[field]) || stays(field) ? null : data[field]);
   if (toCheck('recovery') !== null && !allowsRecovery(rule)) return problem('recoveryNotAllowed');
-  const lacksNote = isComputed(rule) && !isBlank(data.override) && isBlank(data.overrideNote);
+  const hadNone = stays('override') && isBlank(before?.overrideNote);
+  const lacksNote = isComputed(rule) && !isBlank(data.override) && isBlank(data.overrideNote) && !hadNone;
   return (
     gradeProblem(rule, toCheck('override')) ??
     gradeProblem(rule, toCheck('recovery')) ??
