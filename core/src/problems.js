@@ -34,7 +34,7 @@ const MESSAGES = {
   assessmentMissing: "This result's assessment does not exist.",
   notANumber: 'Enter a number, such as 7.5.',
   gradeOutOfRange: 'The grade must be between {min} and {max}.',
-  gradeOffStep: 'Grades go in steps of {step}. The nearest are {lower} and {upper}.',
+  gradeOffStep: 'Use steps of {step}: {lower} or {upper}.',
   unknownConcept: "Choose one of the class's concepts.",
   wrongForm: "This result does not match the class's assessment form.",
 

@@ -50,6 +50,16 @@ test.describe('in English', () => {
         .map(({ date }) => date)
         .sort(),
     ).toEqual(['2026-04-17', '2026-05-30']);
+
+    await test.step('a graded one moves to another period with its results', async () => {
+      await button(page, 'Options for Quiz').click();
+      await button(page, 'Edit assessment').click();
+      await page.getByRole('combobox', { name: 'Period' }).selectOption('Period 2');
+      await saveToList(page);
+      await page.getByRole('tab', { name: 'Period 2' }).click();
+      await expect(button(page, /^Quiz .*01\/06.*1 of 4 entered.*Synced/i)).toBeVisible();
+      expect(school.record(FIRST).data).toMatchObject({ periodId: 'p2', date: '2026-06-01' });
+    });
   });
 
   test('Acceptance 8: an assessment is deleted only after its result is cleared', async ({

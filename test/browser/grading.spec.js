@@ -23,7 +23,7 @@ test.describe('in English', () => {
     await alice.fill('10.5');
     await expect(button(page, /^Alice/)).toContainText('The grade must be between 0 and 10.');
     await alice.fill('7.3');
-    await expect(button(page, /^Alice/)).toContainText('Grades go in steps of 0.5.');
+    await expect(button(page, /^Alice/)).toContainText('Use steps of 0.5: 7.0 or 7.5.');
     await expect(alice).toHaveAttribute('aria-invalid', 'true');
 
     await test.step('half of a valid grade is no error until she leaves it', async () => {

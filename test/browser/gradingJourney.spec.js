@@ -27,7 +27,8 @@ const FORMS = {
     values: ['Argumenta com clareza.', 'Avançou na escrita.'],
     async enter(page, name, text) {
       await lineOf(page, name).click();
-      await page.getByRole('textbox', { name: 'Parecer descritivo' }).fill(text);
+      await expect(page.getByRole('textbox', { name: 'Parecer descritivo' })).toBeFocused();
+      await page.keyboard.insertText(text);
       await button(page, 'Pronto').click();
     },
     shows: lineShows,

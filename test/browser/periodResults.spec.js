@@ -34,7 +34,7 @@ test.describe('a weighted mean', () => {
       await expect(line(page, 'Alice').getByText('7.0', { exact: true })).toBeVisible();
       await expect(line(page, 'Bernardo')).toContainText('Incomplete: 1 of 2');
       await expect(line(page, 'Cecília')).toContainText('Below the pass mark');
-      await expect(button(page, 'Mark period results complete')).toBeEnabled();
+      await expect(button(page, 'Mark complete')).toBeEnabled();
       await expect(button(page, 'Submit to school system')).toBeEnabled();
       await expectAccessible(page);
       await line(page, 'Alice').click();
@@ -58,7 +58,7 @@ test.describe('a weighted mean', () => {
     await button(dialog, 'Salvar').click();
     await expect(dialog).toContainText('Escreva o motivo do ajuste.');
     await button(dialog, 'Fechar').click();
-    await expect(line(page, 'Cecília')).toContainText(/4,5.*Falta salvar/);
+    await expect(line(page, 'Cecília')).toContainText(/4,5.*Falta salvar: 6,0/);
     await expect(button(page, 'Enviar ao sistema escolar')).toBeHidden();
 
     await expect(shown(page, 'Rascunho guardado')).toBeVisible();
@@ -71,6 +71,7 @@ test.describe('a weighted mean', () => {
     await field(page, 'Ajuste').fill('6');
     await field(page, 'Motivo do ajuste').fill('Conselho de classe');
     await button(dialog, 'Salvar').click();
+    await button(page, 'Concluir resultados').click();
     await expect(dialog.getByRole('group', { name: 'Incompletos' })).toContainText('Bernardo Klein');
     await button(dialog, 'Concluir').click();
     await expect(line(page, 'Cecília')).toContainText('Calculado 4,5 · Ajuste 6,0');
@@ -123,9 +124,10 @@ test.describe('where nothing is computed', () => {
     school,
   }) => {
     await app.signIn();
-    await app.open(SHEET);
+    await app.open(`${SHEET}?complete=1`);
     await expect(button(page, 'Enviar ao sistema escolar')).toBeDisabled();
     await field(page, 'Nota de Alice Fontoura').click();
+    await expect(button(page, 'Próximo')).toBeVisible();
     await page.keyboard.type('7,5');
     await button(page, 'Próximo').click();
     await page.keyboard.type('11\n0');
@@ -145,7 +147,21 @@ test.describe('where nothing is computed', () => {
 
     await app.open('/classes/c2/period-results');
     await field(page, 'Conceito de Alice Fontoura').getByRole('radio', { name: 'B' }).click();
-    await saveAndSubmit('c2', 'B');
+    await button(page, 'Salvar').click();
+    await test.step('a result missing in the question is entered from there', async () => {
+      const dialog = page.getByRole('dialog');
+      await button(page, 'Enviar ao sistema escolar').click();
+      await button(dialog, /Bernardo/).click();
+      await dialog.getByRole('radio', { name: 'C' }).click();
+      await button(dialog, 'Fechar').click();
+      await expect(dialog).toContainText('Salve o que você digitou');
+      await expect(button(dialog, 'Enviar')).toBeHidden();
+      await button(dialog, 'Salvar').click();
+      await expect(button(dialog, /Bernardo/)).toBeHidden();
+      await button(dialog, 'Enviar').click();
+      await expect(shown(page, '3 aceitos')).toBeVisible();
+      expect(['s1', 's2'].map((id) => held(school, id, 'c2').override)).toEqual(['B', 'C']);
+    });
 
     await app.open('/classes/c3/period-results');
     await line(page, 'Alice').click();
@@ -155,6 +171,39 @@ test.describe('where nothing is computed', () => {
     await button(page, 'Pronto').click();
     await saveAndSubmit('c3', 'Lê com fluência.');
     expect(held(school, 's2', 'c3').override).toBe('Participa.');
+  });
+
+  test('her copy replaces what the office entered, and a period that closes shows only what is saved', async ({
+    app,
+    page,
+    school,
+  }) => {
+    const alice = field(page, 'Nota de Alice Fontoura').filter({ visible: true });
+    await app.signIn();
+    await button(page, /^Turma 101 · .*ano/).click();
+    await app.goOffline();
+    await button(page, 'Resultados do período').click();
+    await alice.fill('7');
+    await button(page, 'Salvar').click();
+    await expect(button(page, 'Concluir resultados')).toBeEnabled();
+    school.officeEdit(periodResultRecord({ override: 5 }));
+    await app.goOnline();
+    await expect(alice).toHaveValue('5,0');
+
+    await button(page, 'Ver e resolver').click();
+    await button(page, /1º trimestre/).click();
+    await button(page, 'Abrir minha cópia').click();
+    await expect(shown(page, 'Esta é a sua cópia')).toBeVisible();
+    await expect(alice).toHaveValue('7,0');
+    await button(page, 'Salvar').click();
+    await expect.poll(() => held(school, 's1').override).toBe(7);
+    await expect(shown(page, 'Esta é a sua cópia')).toBeHidden();
+
+    await alice.fill('9');
+    school.closePeriod('c1', 'p1');
+    await app.goOnline();
+    await expect(shown(page, 'não chegou a ser salvo')).toBeVisible();
+    await expect(alice).toHaveValue('7,0');
   });
 });
 

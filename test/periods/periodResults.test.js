@@ -1,5 +1,6 @@
 // Period results from the screen's logic, through the real server, to the school system.
 import assert from 'node:assert/strict';
+import { addDays, localDate } from '@caderneta/core';
 import { assessmentRecord, periodResultRecord } from '../../dev/sample/index.js';
 import { TEXTS } from '../../mobile/src/i18n/index.js';
 import { UNTOUCHED, withCopies } from '../../mobile/src/periods/form.js';
@@ -222,5 +223,34 @@ scenario(
     await settle(phone);
     assert.deepEqual(await phone.conflicts(), []);
     assert.deepEqual([held(school, 's3').computed, held(school, 's3').override], [7, 8]);
+  },
+);
+
+scenario(
+  'the question names a late arrival in a sum, and a recovery grade that her override undercuts',
+  {
+    world: {
+      rule: { formula: 'sum', recovery: true },
+      student: { s2: { activeFrom: localDate() } },
+      assessments: [{ date: addDays(localDate(), -1), grades: [3, null, 2] }, { grades: [4, 4, 2] }],
+    },
+  },
+  async ({ phone }) => {
+    await enter(phone, { s3: { recovery: '7', override: '5', note: 'Conselho' } });
+    assert.deepEqual(await take(phone, 'complete'), { joinedLate: ['s2'], recoveryUnused: ['s3'] });
+  },
+);
+
+scenario(
+  'her conflict copy opens under what she has typed since, and is settled even if a student has gone',
+  graded(),
+  async ({ phone }) => {
+    const sheet = await sheetOn(phone);
+    const { typed } = await typeOn(phone, { s1: { note: 'Ata 12' } });
+    const copy = { id: 'copy', key: 'p1/s1', mine: { override: 7, overrideNote: 'Conselho' } };
+    const form = withCopies({ typed: { ...typed, gone: typed.s1 } }, sheet, [copy], TEXTS.pt.format);
+    assert.deepEqual(await saveOn(phone, form), { typed: { gone: typed.s1 } });
+    const { override, overrideNote } = await standingOn(phone, 0);
+    assert.deepEqual([override, overrideNote], [7, 'Ata 12']);
   },
 );

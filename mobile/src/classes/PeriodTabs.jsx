@@ -1,5 +1,6 @@
 // A class's periods as tabs. A closed one has a padlock.
 import { useTexts } from '../i18n/useTexts.js';
+import { Heading } from '../ui/Heading.jsx';
 import { Tabs } from '../ui/Tabs.jsx';
 
 /** `before` and `after` are further `{ value, label }` tabs. */
@@ -10,5 +11,8 @@ export function PeriodTabs({ classroom, before = [], after = [], ...tabs }) {
     label: name,
     icon: closed ? 'lock-outline' : undefined,
   }));
-  return <Tabs label={t('common.period')} options={[...before, ...periods, ...after]} {...tabs} />;
+  const options = [...before, ...periods, ...after];
+  // A lone tab would look like the screen's main button.
+  if (options.length === 1) return <Heading>{options[0].label}</Heading>;
+  return <Tabs label={t('common.period')} options={options} {...tabs} />;
 }

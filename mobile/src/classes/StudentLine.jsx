@@ -6,13 +6,25 @@ import { colors, sizes, space } from '../theme.js';
 import { Text } from '../ui/Text.jsx';
 import { enrolmentText } from './wording.js';
 
-/** `caption` goes under the name. With `onPress`, the name is a button, and `hint` says what it opens. */
-export function StudentLine({ student, caption, captionColor, greyed = false, hint, onPress, children }) {
+/**
+ * `caption` goes under the name, cut at three lines unless it must be `whole`, as numbers and errors must. With
+ * `onPress`, the name is a button, and `hint` says what it opens.
+ */
+export function StudentLine({
+  student,
+  caption,
+  captionColor,
+  whole = false,
+  greyed = false,
+  hint,
+  onPress,
+  children,
+}) {
   const names = (
     <>
       <Text color={greyed ? 'quiet' : 'text'}>{displayName(student)}</Text>
       {caption ? (
-        <Text kind="small" color={captionColor} numberOfLines={3}>
+        <Text kind="small" color={captionColor} numberOfLines={whole ? undefined : 3}>
           {caption}
         </Text>
       ) : null}

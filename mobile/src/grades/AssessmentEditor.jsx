@@ -1,7 +1,7 @@
 // Plans an assessment, or changes one.
-import { sameJson, shapeProblem } from '@caderneta/core';
+import { periodById, sameJson, shapeProblem } from '@caderneta/core';
 import { useRef, useState } from 'react';
-import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
+import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useDraft } from '../data/useDraft.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -14,10 +14,10 @@ import { Footer, Page } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useToast } from '../ui/Toast.jsx';
 import { AssessmentFields } from './AssessmentFields.jsx';
-import { editOf, formProblems } from './assessmentForm.js';
+import { editOf, formProblems, lockOf } from './assessmentForm.js';
 import { backToAssessments } from './AssessmentGone.jsx';
 import { DeleteDialog } from './DeleteDialog.jsx';
-import { FormNotice } from './FormNotice.jsx';
+import { FormNotices } from './FormNotices.jsx';
 import { useGradesSave } from './useGradesSave.js';
 
 /** `entry` is the assessment as it stands now, or null for a new one. */
@@ -32,9 +32,11 @@ export function AssessmentEditor({ classroom, opening, entry }) {
   const [deleting, setDeleting] = useState(false);
 
   const { form } = draft;
-  const { periodId: lock, ...problems } = formProblems(classroom, form);
+  const lock = lockOf(classroom, form);
+  const problems = formProblems(classroom, form);
+  const { periodId, date, instrument } = problems;
   // A choice is judged at once; what she types, only after she has tried to save it.
-  const shown = tried ? problems : { date: problems.date, instrument: problems.instrument };
+  const shown = tried ? problems : { periodId, date, instrument };
   const change = (fields) => draft.change((latest) => ({ ...latest, ...fields }));
 
   function save() {
@@ -48,7 +50,9 @@ export function AssessmentEditor({ classroom, opening, entry }) {
       saveGrades(
         () => ({ edits: unchanged ? [] : [edit], settleConflicts: form.conflictIds }),
         (_, reopened) => {
-          toast(reopened ?? t('grades.form.saved'));
+          const moved = form.periodId !== opening.saved.periodId;
+          const period = periodById(classroom, form.periodId).name;
+          toast(reopened ?? t(moved ? 'grades.form.moved' : 'grades.form.saved', { period }));
           goBack();
         },
       );
@@ -58,9 +62,8 @@ export function AssessmentEditor({ classroom, opening, entry }) {
   return (
     <>
       <Page ref={page}>
-        {entry && <RejectionNotice entries={[entry]} />}
-        <FormNotice lock={lock} fromCopy={Boolean(form.conflictIds)} />
-        <RestoredDraftNotice draft={draft} outdated={opening.outdated} />
+        {entry && <RejectionNotice entries={[entry]} unsaved={draft.status === 'kept' && opening.name} />}
+        <FormNotices lock={lock} draft={draft} outdated={opening.outdated} />
         <AssessmentFields
           classroom={classroom}
           form={form}
@@ -93,7 +96,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
           <Button label={t('common.save')} onPress={save} style={layout.half} />
         </Footer>
       )}
-      {deleting && entry.data && (
+      {deleting && entry?.data && (
         <DeleteDialog
           classroom={classroom}
           entry={{ ...entry, basedOn: form.basedOn }}

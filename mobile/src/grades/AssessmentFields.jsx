@@ -3,6 +3,7 @@ import { LIMITS, maxLengthFor, periodById, textLength } from '@caderneta/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
+import { useToday } from '../data/useClock.js';
 import { capitalised, DASH } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -10,6 +11,8 @@ import { colors, space } from '../theme.js';
 import { Button } from '../ui/Button.jsx';
 import { Labelled, TextField } from '../ui/Field.jsx';
 import { Select } from '../ui/Select.jsx';
+import { movedTo } from './assessmentForm.js';
+import { spanText } from './wording.js';
 
 const limited = (value, limit) => ({
   value,
@@ -38,6 +41,9 @@ export function AssessmentFields({ classroom, form, problems, readOnly, onChange
         placeholder={t('grades.form.titlePlaceholder')}
         autoFocus={!readOnly && !form.title}
       />
+      {!readOnly && (
+        <PeriodField classroom={classroom} form={form} error={errorOf('periodId')} onChange={onChange} />
+      )}
       <DateField
         classroom={classroom}
         form={form}
@@ -75,14 +81,37 @@ export function AssessmentFields({ classroom, form, problems, readOnly, onChange
   );
 }
 
+function PeriodField({ classroom, form, error, onChange }) {
+  const { t } = useTexts();
+  const today = useToday();
+  const open = classroom.periods.filter(({ closed }) => !closed).map(({ id }) => id);
+  const ids = [...new Set([...open, form.periodId])];
+  if (ids.length === 1) return null;
+  return (
+    <Labelled label={t('common.period')} error={error}>
+      <Select
+        label={t('common.period')}
+        value={form.periodId}
+        options={ids.map((value) => ({ value, label: periodById(classroom, value)?.name ?? DASH }))}
+        onChange={(id) =>
+          open.includes(id) && onChange(movedTo(classroom, periodById(classroom, id), form, today))
+        }
+      />
+    </Labelled>
+  );
+}
+
 function DateField({ classroom, form, error, readOnly, onChange }) {
-  const { t, format } = useTexts();
+  const texts = useTexts();
+  const { t, format } = texts;
   const [picking, setPicking] = useState(false);
   const period = periodById(classroom, form.periodId);
-  const range =
-    period && t('common.range', { from: format.day(period.startDate), to: format.day(period.endDate) });
   return (
-    <Labelled label={t('common.date')} error={error} hint={period && `${period.name}: ${range}`}>
+    <Labelled
+      label={t('common.date')}
+      error={error}
+      hint={period && `${period.name}: ${spanText(texts, period)}`}
+    >
       <Button
         look="outline"
         icon="calendar"

@@ -16,13 +16,14 @@ import { Footer } from '../ui/Screen.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { AssessmentRow } from './AssessmentRow.jsx';
-import { FormNotice } from './FormNotice.jsx';
+import { LockNotice } from './FormNotices.jsx';
 import { OptionsDialog } from './OptionsDialog.jsx';
+import { spanText } from './wording.js';
 
 /** `plan` is from usePlan. */
 export function AssessmentList({ classroom, period, plan, today, onPeriod }) {
   const texts = useTexts();
-  const { t, format } = texts;
+  const { t } = texts;
   const [optionsKey, setOptionsKey] = useState(null);
   const periodId = period.id;
   const open = (page) => openClass(classroom.id, page, { periodId });
@@ -53,14 +54,8 @@ export function AssessmentList({ classroom, period, plan, today, onPeriod }) {
             <SyncNotice />
             <AttentionNotice classId={classroom.id} />
             <PeriodTabs classroom={classroom} value={periodId} onChange={onPeriod} />
-            <FormNotice lock={closedProblem(period)} />
-            <Heading
-              end={
-                <Text kind="small">
-                  {t('common.range', { from: format.day(period.startDate), to: format.day(period.endDate) })}
-                </Text>
-              }
-            >
+            <LockNotice lock={closedProblem(period)} />
+            <Heading end={<Text kind="small">{spanText(texts, period)}</Text>}>
               {t('grades.count', { count: listed.length })}
             </Heading>
           </>

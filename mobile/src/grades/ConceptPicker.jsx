@@ -8,7 +8,8 @@ import { Text } from '../ui/Text.jsx';
 const LARGEST_TEXT = 1.3;
 const LETTER_WIDTH = 9.5;
 const LINE_MARGINS = 46;
-const NUMBER_AND_NAME = 120;
+const ROLL_NUMBER = 36;
+const NAME = 84;
 
 /** Where the concepts go in a student's line: `beside` the name, `below` it, or below it as a `list`. */
 export function useConceptPlace({ concepts }) {
@@ -17,7 +18,7 @@ export function useConceptPlace({ concepts }) {
   const needed = concepts.reduce((sum, { length }) => sum + Math.max(sizes.target, length * letter + 18), 0);
   const room = Math.min(width, sizes.column) - LINE_MARGINS;
   if (needed > room) return 'list';
-  return needed > room - NUMBER_AND_NAME ? 'below' : 'beside';
+  return needed > room - ROLL_NUMBER - NAME * fontScale ? 'below' : 'beside';
 }
 
 /** `value` is a concept, or '' for none. A tap on the chosen one clears it. */

@@ -30,7 +30,7 @@ function GradeLine({ rule, text, readOnly, chain, flag, onChange, ...line }) {
   const { error, input } = useTypedGrade(rule, text, (next) => onChange(id, next));
   const wrong = flag ?? (error && { caption: problemText(texts, error, rule), captionColor: 'bad' });
   return (
-    <StudentLine {...line} {...wrong}>
+    <StudentLine whole {...line} {...wrong}>
       <GradeInput
         {...input}
         id={id}
@@ -61,7 +61,7 @@ function ConceptLine({ rule, text, readOnly, flag, onChange, ...line }) {
   );
   return (
     <>
-      <StudentLine {...line} {...flag}>
+      <StudentLine whole {...line} {...flag}>
         {beside && control}
       </StudentLine>
       {!beside && <View style={styles.below}>{control}</View>}
@@ -83,6 +83,7 @@ function TextLine({ student, text, caption, captionColor, readOnly, flag, onPres
         student={student}
         caption={dotted(caption, preview) || t('grades.editor.none')}
         captionColor={captionColor}
+        whole={Boolean(flag)}
         {...flag}
       >
         <View style={styles.end}>

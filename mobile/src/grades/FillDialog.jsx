@@ -1,6 +1,6 @@
 // Asks for the one grade or concept that goes to everyone still without a result.
 import { isNumeric, parseGrade } from '@caderneta/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { scaleText } from '../classes/wording.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
@@ -11,6 +11,7 @@ import { GradeInput, useTypedGrade } from './GradeInput.jsx';
 
 export function FillDialog({ rule, count, onFill, onClose }) {
   const { t } = useTexts();
+  const field = useRef(null);
   const [text, setText] = useState('');
   const ready = parseGrade(rule, text).value != null;
   function fill() {
@@ -23,10 +24,11 @@ export function FillDialog({ rule, count, onFill, onClose }) {
       title={t('grades.fill.title')}
       text={t('grades.fill.text', { count })}
       actions={[{ label: t('grades.fill.confirm'), disabled: !ready, onPress: fill }]}
+      onShow={() => field.current?.focus()}
       onClose={onClose}
     >
       {isNumeric(rule) ? (
-        <GradeField rule={rule} text={text} onChange={setText} onSubmit={fill} />
+        <GradeField ref={field} rule={rule} text={text} onChange={setText} onSubmit={fill} />
       ) : (
         <ConceptPicker rule={rule} label={t('grades.fill.concept')} value={text} onChange={setText} />
       )}
@@ -34,13 +36,13 @@ export function FillDialog({ rule, count, onFill, onClose }) {
   );
 }
 
-function GradeField({ rule, text, onChange, onSubmit }) {
+function GradeField({ ref, rule, text, onChange, onSubmit }) {
   const texts = useTexts();
   const label = texts.t('grades.fill.numeric');
   const { error, input } = useTypedGrade(rule, text, onChange);
   return (
     <Labelled label={label} hint={scaleText(texts, rule)} error={error && problemText(texts, error, rule)}>
-      <GradeInput {...input} label={label} autoFocus onSubmitEditing={onSubmit} />
+      <GradeInput {...input} ref={ref} label={label} onSubmitEditing={onSubmit} />
     </Labelled>
   );
 }

@@ -20,7 +20,7 @@ const Line = memo(function Line({ sheet, student, cell, entry, readOnly, chain, 
   const texts = useTexts();
   const { t } = texts;
   const { date } = sheet.assessment;
-  const warning = warningText(texts, sheet, { studentId: student.id, cell, entry });
+  const warning = warningText(texts, sheet, { studentId: student.id, cell, entry, locked: readOnly });
   const line = { student, hint: t('grades.openStudent'), onPress: () => onOpen(student) };
 
   if (!isEnrolledOn(student, date)) {

@@ -3,7 +3,6 @@ import { formOf, isNumeric } from '@caderneta/core';
 import { memo, use } from 'react';
 import { View } from 'react-native';
 import { scaleText } from '../classes/wording.js';
-import { RestoredDraftNotice } from '../data/DraftNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { Button } from '../ui/Button.jsx';
@@ -14,7 +13,7 @@ import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { editAssessment } from './actions.js';
-import { FormNotice } from './FormNotice.jsx';
+import { FormNotices } from './FormNotices.jsx';
 import { ResultRow } from './ResultRow.jsx';
 import { studentIdOf } from './resultsForm.js';
 import { ResultsContext } from './useResults.js';
@@ -50,8 +49,7 @@ function Top() {
           entry.rejection && !lock && { label: t('grades.edit'), onPress: () => editAssessment(entry) },
         ]}
       />
-      <FormNotice lock={lock} fromCopy={Boolean(draft.form.conflictIds)} />
-      <RestoredDraftNotice draft={draft} outdated={outdated} />
+      <FormNotices lock={lock} draft={draft} outdated={outdated} />
       {entry.data.description ? (
         <Text kind="small" numberOfLines={2}>
           {entry.data.description}

@@ -6,7 +6,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Dialog } from '../ui/Dialog.jsx';
 import { ChoiceRow, Row } from '../ui/Row.jsx';
-import { FormNotice } from './FormNotice.jsx';
+import { LockNotice } from './FormNotices.jsx';
 import { cellOf, isEmpty, shownText } from './resultsForm.js';
 import { TextEditor } from './TextEditor.jsx';
 import { ResultsContext } from './useResults.js';
@@ -46,7 +46,7 @@ export function StudentResult({ student, onStudent }) {
   if (!descriptive) {
     return (
       <Dialog flush={!lock} title={displayName(student)} onClose={close}>
-        <FormNotice lock={lock} />
+        <LockNotice lock={lock} />
         {!lock && exemptRow}
         {!lock && clearRow}
       </Dialog>

@@ -1,6 +1,6 @@
 // The whole screen for one student's descriptive text, with the way to the previous and the next student.
 import { displayName, isBlank, LIMITS, maxLengthFor, textLength } from '@caderneta/core';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { dotted } from '../i18n/format.js';
@@ -32,6 +32,7 @@ export function TextEditor({
 }) {
   const { t } = useTexts();
   const field = useRef(null);
+  const [showing, setShowing] = useState(false);
   const place = students.findIndex(({ id }) => id === student.id);
   const [previous, next] = [students[place - 1], students[place + 1]];
   const name = displayName(student);
@@ -41,8 +42,11 @@ export function TextEditor({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={name}
-      // Android opens no keyboard for a field that took the cursor before its modal showed.
-      onShow={() => toWrite && field.current?.focus()}
+      // Android opens no keyboard for a field that took the cursor before its modal showed, and focus() is then ignored.
+      onShow={() => {
+        setShowing(true);
+        if (toWrite) field.current?.focus();
+      }}
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
@@ -63,7 +67,7 @@ export function TextEditor({
               onChangeText={onChange}
               maxLength={Math.max(text.length, maxLengthFor(text, LIMITS.textLength))}
               readOnly={readOnly}
-              autoFocus={toWrite}
+              autoFocus={toWrite && showing}
               multiline
               // With a scroll of its own, iOS lets the line being typed slip under the keyboard.
               scrollEnabled={false}
@@ -89,7 +93,8 @@ export function TextEditor({
             />
             <Button
               look="outline"
-              label={t('grades.editor.next')}
+              label={t('grades.next')}
+              aria-label={t('grades.editor.next')}
               disabled={!next}
               onPress={() => onStudent(next)}
               style={layout.grow}

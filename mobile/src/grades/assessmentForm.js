@@ -3,7 +3,18 @@
 //   { id, periodId, title, date, instrument, weight, description, skills, basedOn, saved, conflictIds? }
 //
 // `weight` is as she typed it. `saved` is the data that the record held when the form opened, or null.
-import { assessmentProblems, cleanText, eachDate, isSchoolDay, parseWeight, slotsOn } from '@caderneta/core';
+import {
+  assessmentProblems,
+  cleanText,
+  closedProblem,
+  eachDate,
+  isInPeriod,
+  isSchoolDay,
+  openPeriodProblem,
+  parseWeight,
+  periodById,
+  slotsOn,
+} from '@caderneta/core';
 
 export const assessmentDraftName = (classId, { assessmentId, periodId }) =>
   assessmentId
@@ -28,6 +39,22 @@ export const newAssessment = (classroom, period, { id, today }) => ({
   instrument: classroom.rule.instruments[0],
   weight: 1,
 });
+
+/** The fields that put a form in another period. A date in it that she has picked, or had saved, is kept. */
+export const movedTo = (classroom, period, { date, saved }, today) => ({
+  periodId: period.id,
+  date:
+    [date, saved?.date].find((each) => isInPeriod(period, each)) ?? suggestedDate(classroom, period, today),
+});
+
+/** Why the form is read-only. One that is not saved in a closed period can still go to an open one. */
+export function lockOf(classroom, { periodId, saved }) {
+  const canMove = classroom.periods.some(({ closed }) => !closed);
+  return (
+    closedProblem(periodById(classroom, saved?.periodId)) ??
+    (canMove ? null : openPeriodProblem(classroom, periodId))
+  );
+}
 
 /** `data` in the form, over the record's `entry` if it has one. */
 export const formFor = (format, data, entry) => ({

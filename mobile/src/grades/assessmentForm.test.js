@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aClassroom, anAssessment } from '../../../core/test/builders.js';
 import { TEXTS } from '../i18n/index.js';
-import { editOf, formFor, formProblems, suggestedDate } from './assessmentForm.js';
+import { editOf, formFor, formProblems, lockOf, movedTo, suggestedDate } from './assessmentForm.js';
 
 const weighted = aClassroom({ rule: { weighted: true }, days: { '2026-04-13': { slots: 0 } } });
 const formOver = (data, typed) => ({
@@ -17,6 +17,24 @@ test('a new assessment starts on a lesson day of its period, whatever today is',
     todays.map((today) => suggestedDate(weighted, weighted.periods[0], today)),
     ['2026-04-07', '2026-04-14', '2026-03-02', '2026-05-29'],
   );
+});
+
+test('in another period it keeps a date picked there, and coming back it has its own again', () => {
+  const data = anAssessment('a1');
+  const later = { id: 'p2', startDate: '2026-06-01', endDate: '2026-06-30' };
+  const dateIn = (period, date) => movedTo(weighted, period, formOver(data, { date }), '2026-03-02').date;
+  assert.equal(dateIn(later, data.date), '2026-06-01');
+  assert.equal(dateIn(later, '2026-06-02'), '2026-06-02');
+  assert.equal(dateIn(weighted.periods[0], '2026-06-02'), data.date);
+});
+
+test('a period that closes locks what is saved in it, and lets a new form move on', () => {
+  const closed = { ...weighted.periods[0], closed: true };
+  const withOpen = { ...weighted, periods: [closed, { id: 'p2', closed: false }] };
+  const form = formOver(anAssessment('a1'));
+  assert.equal(lockOf(withOpen, form).code, 'periodClosed');
+  assert.equal(lockOf(withOpen, { ...form, saved: null }), null);
+  assert.equal(lockOf({ ...weighted, periods: [closed] }, { ...form, saved: null }).code, 'periodClosed');
 });
 
 test('each wrong field has its own cause', () => {

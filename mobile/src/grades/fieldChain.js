@@ -9,7 +9,8 @@ export function offsetShowing({ top, height }, view) {
   return Math.max(0, Math.min(top - margin, Math.max(view.offset, top + height + margin - view.height)));
 }
 
-export function createFieldChain() {
+/** `onEnter` hears that one of its fields has the cursor. */
+export function createFieldChain(onEnter) {
   const fields = new Map();
   const view = { offset: 0, height: 0 };
   let list = null;
@@ -65,6 +66,7 @@ export function createFieldChain() {
 
     entered(id) {
       [current, awaited, following] = [id, null, true];
+      onEnter?.();
       reveal();
     },
 

@@ -185,3 +185,11 @@ test("a student's earlier texts are that student's alone, newest first", () => {
     ['period', 'old'],
   );
 });
+
+test('once the period has closed, a grade that was only typed says what the register holds', () => {
+  const entry = entryOf('s1', 7);
+  const { sheet, type } = open([entry]);
+  const cell = cellOf(sheet, type({ s1: '9' }), 's1');
+  const warning = warningText(TEXTS.pt, sheet, { studentId: 's1', cell, entry, locked: true });
+  assert.equal(warning, 'Não foi salvo. No diário: 7,0');
+});

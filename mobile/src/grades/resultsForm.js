@@ -65,8 +65,10 @@ export const shownText = ({ text, exempt }) => (exempt ? '' : text);
 export const isEmpty = ({ text, exempt }) => !exempt && isBlank(text);
 
 /** `{ value }` or `{ error }`. */
-export const readCell = (rule, cell) =>
-  parseGrade(rule, formOf(rule) === 'descriptive' ? cleanText(shownText(cell)).trim() : shownText(cell));
+export const readTyped = (rule, text) =>
+  parseGrade(rule, formOf(rule) === 'descriptive' ? cleanText(text).trim() : text);
+
+export const readCell = (rule, cell) => readTyped(rule, shownText(cell));
 
 /** Whether a cell says the same as a result's data, even one that no longer fits the rule. */
 export function matches(sheet, cell, data) {

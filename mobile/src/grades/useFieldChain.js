@@ -6,9 +6,9 @@ import { createFieldChain } from './fieldChain.js';
  * Spread `chain.listProps` on the RollList, and hand `chain` to each field and to NextButton. Next stops at
  * the students for whom `isOpen(student)` holds. `firstId` takes the cursor on opening.
  */
-export function useFieldChain(students, isOpen, firstId = null) {
+export function useFieldChain(students, isOpen, { firstId = null, onEnter }) {
   const [chain] = useState(() => {
-    const created = createFieldChain();
+    const created = createFieldChain(onEnter);
     created.focus(firstId);
     return created;
   });

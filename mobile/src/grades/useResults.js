@@ -1,5 +1,5 @@
 // The open results of one assessment: their form, the cursor, and what she can do to them.
-import { assessmentProblems, isEnrolledOn } from '@caderneta/core';
+import { isEnrolledOn, openPeriodProblem } from '@caderneta/core';
 import { router } from 'expo-router';
 import { createContext, useState } from 'react';
 import { useToday } from '../data/useClock.js';
@@ -35,7 +35,7 @@ export function useResults({ classroom, entry, opening, entries }) {
   const [lastSave, setLastSave] = useState({ news: null, toFix: [] });
   const { form, change } = draft;
 
-  const lock = assessmentProblems(classroom, assessment).periodId;
+  const lock = openPeriodProblem(classroom, assessment.periodId);
   const students = studentsOf(sheet, form, t('outbox.unlistedStudent'));
   const tally = tallyOf(sheet, form);
   // The keypad would push a warning out of sight, and a test still to come is opened to plan it, not to grade it.
@@ -43,7 +43,7 @@ export function useResults({ classroom, entry, opening, entries }) {
   const chain = useFieldChain(
     students,
     (student) => isEnrolledOn(student, assessment.date) && !cellOf(sheet, form, student.id).exempt,
-    lock || toRead || assessment.date > today ? null : tally.blanks[0],
+    { firstId: lock || toRead || assessment.date > today ? null : tally.blanks[0] },
   );
 
   const set = (studentIds, fields) => change((latest) => withCells(sheet, latest, studentIds, () => fields));

@@ -12,6 +12,10 @@ export function gradingText({ t }, { graded, gradable }, upcoming) {
   return t('grades.gradedOf', { graded, count: gradable });
 }
 
+/** 01/03 a 30/05 */
+export const spanText = ({ t, format }, { startDate, endDate }) =>
+  t('common.range', { from: format.day(startDate), to: format.day(endDate) });
+
 /** peso 2, where the rule uses weights. */
 export const weightText = ({ t, format }, rule, { weight }) =>
   rule.weighted && weight != null && t('common.weight', { weight: format.number(weight) });
@@ -24,16 +28,18 @@ export function cellText({ t }, { text, exempt }) {
 }
 
 /** What is wrong with a student's cell, apart from a mistyped grade. `entry` is the result as it stands now. */
-export function warningText(texts, sheet, { studentId, cell, entry }) {
+export function warningText(texts, sheet, { studentId, cell, entry, locked }) {
   const { t } = texts;
   const { rule } = sheet.classroom;
   const now = typedAs(sheet, entry?.data);
+  const naming = (key) => t(key, { value: cellText(texts, now) || t('grades.blank') });
   if (!matches(sheet, now, cell.saved) && !matches(sheet, cell, entry?.data)) {
-    return t('grades.changedElsewhere', { value: cellText(texts, now) || t('grades.blank') });
+    return naming('grades.changedElsewhere');
   }
   const misfit = misfitOf(sheet, cell);
   if (misfit)
     return t('grades.misfit', { value: cellText(texts, cell), why: problemText(texts, misfit, rule) });
+  if (locked && !matches(sheet, cell, entry?.data)) return naming('grades.neverSaved');
   if (isNumeric(rule) && readCell(rule, cell).error) return null;
   const { edit, problem } = outcomeOf(sheet, studentId, cell);
   if (problem) return problemText(texts, problem, rule);

@@ -56,7 +56,7 @@ test('a problem words its numbers in the language', () => {
   const rule = { form: 'numeric', min: 0, max: 10, step: 0.5 };
   const { error } = parseGrade(rule, '7,3');
   assert.equal(problemText(TEXTS.pt, error, rule), 'Use passos de 0,5: 7,0 ou 7,5.');
-  assert.equal(problemText(TEXTS.en, error, rule), 'Grades go in steps of 0.5. The nearest are 7.0 and 7.5.');
+  assert.equal(problemText(TEXTS.en, error, rule), 'Use steps of 0.5: 7.0 or 7.5.');
 });
 
 test("the school system's reason stays as it came", () => {

@@ -6,8 +6,11 @@ import { Notice } from '../ui/Notice.jsx';
 import { useUnsentCounts } from './reads.js';
 import { totalOf } from './SyncBadge.jsx';
 
-/** For one class, or with no `classId` for all. */
-export function AttentionNotice({ classId }) {
+/**
+ * For one class, or with no `classId` for all. A form sets `leaves`: opened a second time over itself, from her
+ * copy, it would have two screens writing one draft.
+ */
+export function AttentionNotice({ classId, leaves = false }) {
   const { t } = useTexts();
   const classes = useClasses();
   const byClass = useUnsentCounts();
@@ -26,6 +29,9 @@ export function AttentionNotice({ classId }) {
     .map(([name, count]) => t(`outbox.attention.${name}`, { count }));
 
   if (sentences.length === 0) return null;
-  const review = { label: t('outbox.review'), onPress: () => router.navigate('/unsent') };
+  const review = {
+    label: t('outbox.review'),
+    onPress: () => router[leaves ? 'replace' : 'navigate']('/unsent'),
+  };
   return <Notice tone="bad" text={sentences.join(' ')} actions={[review]} />;
 }

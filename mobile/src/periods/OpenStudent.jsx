@@ -9,13 +9,12 @@ import { StandingNotices } from './StandingNotices.jsx';
 
 export function OpenStudent({ onOpen, ...props }) {
   const { format } = useTexts();
-  const { sheet, row, draft, onType, onKeep } = props;
+  const { sheet, row, typed, draft, onType, onKeep } = props;
   const { classroom, period, rows } = sheet;
   const close = () => onOpen(null);
   if (formOf(classroom.rule) !== 'descriptive')
     return <StandingDialog key={row.key} {...props} onClose={close} />;
 
-  const typed = period.closed ? undefined : draft.form.typed[row.key];
   return (
     <TextEditor
       classroom={classroom}

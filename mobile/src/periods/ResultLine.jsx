@@ -10,7 +10,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { colors, space } from '../theme.js';
 import { Badge } from '../ui/Badge.jsx';
 import { Text } from '../ui/Text.jsx';
-import { fieldsOf, isOutdated } from './form.js';
+import { fieldsOf, isOutdated, outcomeOf } from './form.js';
 import { STATE_LOOKS } from './StateBadge.jsx';
 import { briefValue, departureText, flagsOf, gradesText, valuesText } from './wording.js';
 
@@ -18,7 +18,7 @@ import { briefValue, departureText, flagsOf, gradesText, valuesText } from './wo
 export function FigureLine({ figure, figureColor, word, wordColor, badges, hint, onPress, ...line }) {
   return (
     <Pressable role="button" accessibilityHint={hint} onPress={onPress} style={pressedStyle}>
-      <StudentLine {...line}>
+      <StudentLine whole {...line}>
         {figure ? (
           <View style={styles.end}>
             <Text kind="title" color={figureColor}>
@@ -41,6 +41,14 @@ export function FigureLine({ figure, figureColor, word, wordColor, badges, hint,
   );
 }
 
+/** With the result that saving would give, or she could not tell what a restored draft or her copy holds. */
+function unsavedText(texts, sheet, row, typed) {
+  const { standing } = outcomeOf(sheet, row, typed);
+  return standing
+    ? texts.t('periods.unsavedValue', { value: briefValue(texts, sheet.classroom.rule, standing.value) })
+    : texts.t('periods.unsaved');
+}
+
 export const ComputedLine = memo(function ComputedLine({ sheet, row, typed, onOpen }) {
   const texts = useTexts();
   const { t } = texts;
@@ -50,7 +58,7 @@ export const ComputedLine = memo(function ComputedLine({ sheet, row, typed, onOp
   const departure = departureText(texts, standing.student, sheet.period.endDate);
   const badges = [
     departure && { icon: 'account-arrow-right-outline', label: departure },
-    typed && { tone: 'navy', icon: 'content-save-outline', label: t('periods.unsaved') },
+    typed && { tone: 'navy', icon: 'content-save-outline', label: unsavedText(texts, sheet, row, typed) },
     row.entry?.rejection &&
       state !== 'rejected' && { ...STATE_LOOKS.rejected, label: t('outbox.rejectedTitle') },
     ...flagsOf(texts, standing),
@@ -78,15 +86,16 @@ export const EnteredLine = memo(function EnteredLine({ sheet, row, typed, chain,
   const { rule } = classroom;
   const { standing, state, entry } = row;
   const saved = fieldsOf(format, rule, standing).override;
-  const text = period.closed ? saved : (typed?.override ?? saved);
+  const text = typed?.override ?? saved;
 
   // Once she types, what was said of the saved value no longer holds for the one in the box.
   const flags = flagsOf(texts, standing).filter(({ name }) => text === saved || name === 'incomplete');
+  const grades = formOf(rule) !== 'descriptive' && gradesText(texts, rule, standing);
   const caption = dotted(
     typed ? t('periods.unsaved') : state !== 'draft' && t(`common.periodState.${state}`),
     ...flags.map(({ label }) => label),
     departureText(texts, standing.student, period.endDate),
-    formOf(rule) !== 'descriptive' && gradesText(texts, rule, standing),
+    grades && t('periods.grades', { grades }),
     valuesText(texts, rule, standing),
   );
   const rejection = !typed && entry?.rejection && problemText(texts, entry.rejection, rule);

@@ -31,8 +31,12 @@ function Band({ tone, ...text }) {
   return <Text kind="label" color={tone} style={[styles.band, grounds[tone]]} {...text} />;
 }
 
-/** `step` is complete or submit. `assessments` are the period's entries. */
-export function ReviewDialog({ sheet, assessments, step, onConfirm, onOpen, onClose }) {
+/**
+ * `step` is complete or submit, and `assessments` are the period's entries. With `onSave` there is typing to save
+ * first. A student opened from here is among its children: she comes back to the list, and iOS could not present
+ * that modal while this one was closing.
+ */
+export function ReviewDialog({ sheet, assessments, step, onSave, onConfirm, onOpen, onClose, children }) {
   const texts = useTexts();
   const { t, format } = texts;
   const today = useToday();
@@ -49,9 +53,11 @@ export function ReviewDialog({ sheet, assessments, step, onConfirm, onOpen, onCl
       flush
       title={t(`periods.${step}.question`)}
       text={t(`periods.${step}.text`, { count: edits.length, period: sheet.period.name })}
-      actions={[edits.length > 0 && confirm]}
+      actions={[onSave ? { label: t('common.save'), onPress: onSave } : edits.length > 0 && confirm]}
       onClose={onClose}
     >
+      {children}
+      {onSave && <Band tone="bad">{t('periods.review.saveFirst')}</Band>}
       {today < sheet.period.endDate && (
         <Band tone="navy">{t('periods.review.early', { date: format.day(sheet.period.endDate) })}</Band>
       )}
@@ -60,7 +66,7 @@ export function ReviewDialog({ sheet, assessments, step, onConfirm, onOpen, onCl
           {t('periods.review.unsavedGrades', { titles: format.list(unsaved.map(({ data }) => data.title)) })}
         </Band>
       )}
-      {edits.length > 0 && groups.length + unsaved.length === 0 && (
+      {!onSave && edits.length > 0 && groups.length + unsaved.length === 0 && (
         <Band tone="good">{t('periods.review.allWell')}</Band>
       )}
       {groups.map(({ name, items }) => (

@@ -8,12 +8,12 @@ import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
-import { hasAnyResult, rowsAwaiting } from './review.js';
+import { canTake, rowsAwaiting } from './review.js';
 
-/** `chain` is given where she types grades down the list. */
-export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
+/** `chain` is given where she types grades down the list, and `entering` holds from her first touch on one. */
+export function SheetFooter({ sheet, draft, typing, entering, chain, onSave, onStep }) {
   const { t } = useTexts();
-  if (typing) {
+  if (typing || entering) {
     return (
       <Footer>
         <StorageNotice draft={draft} />
@@ -21,7 +21,12 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
           {draft.status === 'kept' && t('common.draft.kept')}
         </Text>
         {chain && <NextButton chain={chain} />}
-        <Button key="save" label={t('common.save')} onPress={onSave} style={layout.grow} />
+        <Button
+          key="save"
+          label={t(typing ? 'common.save' : 'common.done')}
+          onPress={onSave}
+          style={layout.grow}
+        />
       </Footer>
     );
   }
@@ -31,7 +36,7 @@ export function SheetFooter({ sheet, draft, typing, chain, onSave, onStep }) {
   const toComplete = rowsAwaiting(sheet, 'complete').length > 0;
   const again = toSubmit.every(({ state }) => state === 'rejected');
   // A step taken while an earlier save is still being written would be dropped without a word.
-  const disabled = draft.status === 'saving' || !hasAnyResult(sheet);
+  const disabled = draft.status === 'saving' || !canTake(sheet, 'submit');
   return (
     <Footer>
       <StorageNotice draft={draft} />

@@ -1,8 +1,10 @@
 // Above a period's results: its tabs, whatever needs her attention, and how many results are in each state.
+import { closedProblem } from '@caderneta/core';
 import { View } from 'react-native';
 import { PeriodTabs } from '../classes/PeriodTabs.jsx';
-import { RestoredDraftNotice } from '../data/DraftNotices.jsx';
+import { FormNotices } from '../grades/FormNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
+import { AttentionNotice } from '../outbox/AttentionNotice.jsx';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { EntriesBadge } from '../outbox/SyncBadge.jsx';
 import { SyncNotice } from '../outbox/SyncNotice.jsx';
@@ -42,15 +44,18 @@ export function SheetHeader({ sheet, draft, onPeriod }) {
   const { t } = useTexts();
   const { classroom, period, rows } = sheet;
   const entries = rows.flatMap(({ entry }) => entry ?? []);
+  // Without it, a result that lost a conflict would just turn into another number before her eyes.
+  const toldAlready = draft.form.conflictIds || entries.some(({ rejection }) => rejection);
   const reopened = period.closed ? 0 : rows.filter(({ standing }) => standing.reopened).length;
   return (
     <>
       <PeriodTabs classroom={classroom} value={period.id} onChange={onPeriod} />
       <SyncNotice />
-      {period.closed && <Notice tone="navy" icon="lock-outline" text={t('problems.periodClosed')} />}
+      {!toldAlready && <AttentionNotice classId={classroom.id} leaves />}
       <RejectionNotice entries={entries} rule={classroom.rule} />
       {reopened > 0 && <Notice icon="restore" text={t('periods.reopened', { count: reopened })} />}
-      <RestoredDraftNotice
+      <FormNotices
+        lock={closedProblem(period)}
         draft={draft}
         outdated={rows.some((row) => isOutdated(row, draft.form.typed[row.key]))}
       />

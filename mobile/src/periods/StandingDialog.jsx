@@ -1,8 +1,10 @@
 // One student's period: the grades and their arithmetic, the recovery grade, and the override with its note.
-import { allowsRecovery, displayName, isComputed, LIMITS, maxLengthFor } from '@caderneta/core';
+import { allowsRecovery, displayName, isComputed, isNumeric, LIMITS, maxLengthFor } from '@caderneta/core';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { scaleText } from '../classes/wording.js';
 import { StorageNotice } from '../data/DraftNotices.jsx';
+import { ConceptPicker } from '../grades/ConceptPicker.jsx';
 import { GradeInput, useTypedGrade } from '../grades/GradeInput.jsx';
 import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
@@ -19,19 +21,15 @@ import { StateBadge } from './StateBadge.jsx';
 import { briefValue, flagsOf } from './wording.js';
 import { Term } from './Working.jsx';
 
-function GradeField({ name, rule, text, onType }) {
+function GradeField({ label, hint, rule, text, onChange }) {
   const texts = useTexts();
-  const { t } = texts;
-  const { error, input } = useTypedGrade(rule, text, (next) => onType({ [name]: next }));
-  const label = t(`periods.value.${name}`);
+  const { error, input } = useTypedGrade(rule, text, onChange);
   return (
     <View style={layout.line}>
       <View style={layout.fill}>
         <Text>{label}</Text>
         <Text kind="small" color={error ? 'bad' : 'quiet'} aria-live="polite">
-          {error
-            ? problemText(texts, error, rule)
-            : t(`periods.hint.${isComputed(rule) ? name : 'entryCounts'}`)}
+          {error ? problemText(texts, error, rule) : hint}
         </Text>
       </View>
       <GradeInput {...input} label={label} />
@@ -39,13 +37,23 @@ function GradeField({ name, rule, text, onType }) {
   );
 }
 
-export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSave, onClose }) {
+/** Her own result, where nothing is computed. */
+function EntryField({ rule, text, onChange }) {
+  const texts = useTexts();
+  const field = { rule, label: texts.t('periods.value.entry'), onChange };
+  return isNumeric(rule) ? (
+    <GradeField {...field} hint={scaleText(texts, rule)} text={text} />
+  ) : (
+    <ConceptPicker {...field} value={text} />
+  );
+}
+
+export function StandingDialog({ sheet, row, typed, draft, onType, onKeep, onUndo, onSave, onClose }) {
   const texts = useTexts();
   const { t, format } = texts;
   const noteField = useRef(null);
   const { rule } = sheet.classroom;
   const readOnly = sheet.period.closed;
-  const typed = readOnly ? undefined : draft.form.typed[row.key];
   const [tried, setTried] = useState(Boolean(typed));
   const fields = { ...fieldsOf(format, rule, row.standing), ...typed };
   const { standing, problems } = outcomeOf(sheet, row, typed);
@@ -53,7 +61,13 @@ export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSa
     readOnly ? (
       fields[name] !== '' && <Term name={t(`periods.value.${name}`)} detail={detail} value={fields[name]} />
     ) : (
-      <GradeField name={name} rule={rule} text={fields[name]} onType={onType} />
+      <GradeField
+        label={t(`periods.value.${name}`)}
+        hint={t(`periods.hint.${isComputed(rule) ? name : 'entryCounts'}`)}
+        rule={rule}
+        text={fields[name]}
+        onChange={(text) => onType({ [name]: text })}
+      />
     );
 
   function save() {
@@ -100,6 +114,9 @@ export function StandingDialog({ sheet, row, draft, onType, onKeep, onUndo, onSa
           multiline
           onChangeText={(note) => onType({ note })}
         />
+      )}
+      {!isComputed(rule) && !readOnly && (
+        <EntryField rule={rule} text={fields.override} onChange={(override) => onType({ override })} />
       )}
       <Term
         total

@@ -30,7 +30,7 @@ function Grade({ rule, grade: { assessment, value, exempt, expected, missing, mi
 export function StandingGrades({ rule, standing: { grades, computed, recomputed } }) {
   const texts = useTexts();
   const { t, format } = texts;
-  if (grades.length === 0) return <Text color="quiet">{t('periods.noAssessments')}</Text>;
+  if (grades.length === 0) return <Text color="quiet">{t('grades.empty')}</Text>;
   const weighed = grades.map(({ value, assessment }) => ({ value, weight: assessment.weight }));
   const frozen = computed !== recomputed && t('periods.frozen', { value: format.grade(rule, computed) });
   return (

@@ -6,8 +6,8 @@ import { Text } from '../ui/Text.jsx';
 
 export function Term({ name, detail, value, color, total = false }) {
   return (
-    <View accessible style={layout.line}>
-      <View style={layout.fill}>
+    <View accessible style={layout.wrap}>
+      <View style={styles.name}>
         <Text kind={total ? 'strong' : 'body'}>{name}</Text>
         {detail ? <Text kind="small">{detail}</Text> : null}
       </View>
@@ -36,6 +36,8 @@ export function Working({ title, lines: [arithmetic, ...remarks] }) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // A long concept drops under the name, instead of breaking mid-word beside it.
+  name: { flexGrow: 1, flexBasis: '50%' },
+  value: { maxWidth: '100%' },
   box: { gap: space.xs, padding: space.md, borderRadius: corners.control, backgroundColor: colors.page },
 });

@@ -5,7 +5,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
 import { Dialog } from '../ui/Dialog.jsx';
 import { Text } from '../ui/Text.jsx';
-import { outlookText, workingLines, yearValueText } from './wording.js';
+import { briefValue, outlookText, workingLines } from './wording.js';
 import { Term, Working } from './Working.jsx';
 
 function Period({ rule, part }) {
@@ -25,7 +25,7 @@ function Period({ rule, part }) {
           source === 'recovery' && t('periods.source.recovery'),
           numeric && !counted && phase !== 'toCome' && t('periods.year.leftOut'),
         )}
-        value={yearValueText(texts, rule, part)}
+        value={briefValue(texts, rule, value)}
       />
       {formOf(rule) === 'descriptive' && value !== null && <Text selectable>{value}</Text>}
     </>

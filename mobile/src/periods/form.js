@@ -5,12 +5,13 @@ import {
   cleanText,
   isBlank,
   isComputed,
-  parseGrade,
+  periodResultKey,
   problem,
   sameJson,
   withOverride,
   withRecovery,
 } from '@caderneta/core';
+import { readTyped } from '../grades/resultsForm.js';
 import { checkedEdit, standingWith } from './sheet.js';
 
 export const UNTOUCHED = { typed: {} };
@@ -56,14 +57,16 @@ export const isOutdated = ({ entry }, typed) =>
   !typed.basedOn.includes(entry.basedOn.at(-1)) &&
   !sameJson(typed.seen, valuesIn(entry));
 
-/** Fills the form in from her conflict copies, as a new edit of what won. */
-export function withCopies(form, { classroom: { rule }, rows }, copies, format) {
+/** Fills the form in from her conflict copies, as a new edit of what won. What she has typed since stays on top. */
+export function withCopies(form, { classroom: { rule }, period, rows }, copies, format) {
   const fresh = copies.filter(({ id }) => !form.conflictIds?.includes(id));
   return fresh.reduce((filled, { id, key, mine }) => {
-    const row = rows.find(({ entry }) => entry?.key === key);
+    const row = rows.find((each) => periodResultKey(period.id, each.key) === key);
     if (!row) return filled;
     const saved = fieldsOf(format, rule, row.standing);
-    const next = withTyped(withoutTyped(filled, row.key), row, saved, fieldsOf(format, rule, mine));
+    const { basedOn: _basedOn, seen: _seen, ...since } = filled.typed[row.key] ?? {};
+    const fields = { ...fieldsOf(format, rule, mine), ...since };
+    const next = withTyped(withoutTyped(filled, row.key), row, saved, fields);
     return { ...next, conflictIds: [...(filled.conflictIds ?? []), id] };
   }, form);
 }
@@ -74,8 +77,7 @@ export function withCopies(form, { classroom: { rule }, rows }, copies, format) 
  */
 export function outcomeOf(sheet, row, typed = {}) {
   const { rule } = sheet.classroom;
-  const read = (field) =>
-    field in typed ? parseGrade(rule, cleanText(typed[field])) : { value: row.standing[field] };
+  const read = (field) => (field in typed ? readTyped(rule, typed[field]) : { value: row.standing[field] });
   const [override, recovery] = [read('override'), read('recovery')];
   const note = cleanText(typed.note ?? row.standing.overrideNote ?? '').trim() || null;
   const lacksNote = isComputed(rule) && !isBlank(override.value) && note === null;
@@ -113,6 +115,8 @@ export function savePlan(sheet, form, only) {
   const refused = outcomes.filter(({ problems }) => problems).map(({ key }) => key);
   const isDone = (key) => outcomes.some((each) => each.key === key && !each.problems);
   const whole = Object.keys(form.typed).every(isDone);
+  // Typing for one who has since left the list stays in the draft, and must not keep her copies unsettled for good.
+  const settled = sheet.rows.every(({ key }) => !(key in form.typed) || isDone(key));
 
   function rebase(latest, basedOns) {
     const left = Object.entries(latest.typed)
@@ -121,13 +125,13 @@ export function savePlan(sheet, form, only) {
         const basedOn = basedOns[written.findIndex((each) => each.key === key)] ?? typed.basedOn;
         return [key, { ...typed, basedOn }];
       });
-    return { ...(!whole && latest), typed: Object.fromEntries(left) };
+    return { ...(!settled && latest), typed: Object.fromEntries(left) };
   }
 
   return {
     edits: written.map(({ edit }) => edit),
     refused,
-    settleConflicts: whole ? form.conflictIds : [],
+    settleConflicts: settled ? form.conflictIds : [],
     savedForm: whole ? form : UNTOUCHED,
     rebase,
   };

@@ -11,7 +11,11 @@ const STEPS = {
 export const rowsAwaiting = (sheet, step) =>
   sheet.rows.filter(({ state }) => STEPS[step].from.includes(state));
 
-export const hasAnyResult = (sheet) => sheet.rows.some(({ standing }) => standing.value !== null);
+/** Not on a sheet that is still blank, where the question would only cover the lines to fill in. */
+export const canTake = (sheet, step) =>
+  !sheet.period.closed &&
+  rowsAwaiting(sheet, step).length > 0 &&
+  sheet.rows.some(({ standing }) => standing.value !== null);
 
 const CONCERNS = {
   needsOverride: ({ standing }) => standing.needsOverride,
@@ -19,6 +23,14 @@ const CONCERNS = {
   blank: ({ standing }, { period }) =>
     standing.value === null && (standing.incomplete || isEnrolledOn(standing.student, period.endDate)),
   incomplete: ({ standing }) => standing.value !== null && standing.incomplete,
+  // Not incomplete, but in a sum what was held before the student came acts as a zero.
+  joinedLate: ({ standing: { source, grades, student } }, { classroom }) =>
+    classroom.rule.formula === 'sum' &&
+    source === 'computed' &&
+    grades.some(
+      ({ value, exempt, assessment }) => value === null && !exempt && assessment.date < student.activeFrom,
+    ),
+  recoveryUnused: ({ standing: { recovery, value } }) => recovery !== null && recovery > value,
   overrideStale: ({ standing }) => standing.overrideStale,
   misfit: ({ standing }) => standing.misfit,
   gradeRejected: ({ row }) => row.results.some(({ rejection }) => rejection),

@@ -24,7 +24,7 @@ export function useSheet(classroom, period, records, opening) {
   const { format } = useTexts();
   const [written, setWritten] = useState(null);
   const sheet = sheetOf(classroom, period, withWritten(records, written));
-  const draft = useDraft(opening.name, UNTOUCHED, opening.restored);
+  const draft = useDraft(opening.name, opening.saved, opening.restored);
   const { change, save } = draft;
 
   /** Resolves to the plan, or to null if it was not saved. */

@@ -9,13 +9,13 @@ export function briefValue({ t, format }, rule, value) {
   return isText ? t('periods.written') : format.grade(rule, value);
 }
 
-/** 8,0 · — · Dispensado */
-export const gradesText = (texts, rule, { grades }) =>
-  dotted(
-    ...grades.map(({ exempt, value }) =>
-      exempt ? texts.t('common.exempt') : briefValue(texts, rule, value),
-    ),
+/** 8,0 · — · Dispensado. Empty where it would be all dashes. */
+export function gradesText(texts, rule, { grades }) {
+  const worded = grades.map(({ exempt, value }) =>
+    exempt ? texts.t('common.exempt') : briefValue(texts, rule, value),
   );
+  return worded.every((text) => text === DASH) ? '' : dotted(...worded);
+}
 
 /** Where the value that counts is not simply the computed one, all that there are: Calculado 5,0 · Recuperação 7,0. */
 export function valuesText(texts, rule, standing) {

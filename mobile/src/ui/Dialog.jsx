@@ -10,7 +10,7 @@ import { Text } from './Text.jsx';
  * `actions` are Button props, shown after the button that closes it. `flush` gives rows and calendars the
  * whole width. The system's own modal is used because it keeps a screen reader inside the dialog.
  */
-export function Dialog({ title, text, actions = [], closeLabel, flush = false, onClose, children }) {
+export function Dialog({ title, text, actions = [], closeLabel, flush = false, onShow, onClose, children }) {
   const { t } = useTexts();
   const buttons = actions.filter(Boolean);
   return (
@@ -19,15 +19,27 @@ export function Dialog({ title, text, actions = [], closeLabel, flush = false, o
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.sheet}>
-          <Text kind="title" role="heading" aria-level={2} style={styles.title}>
+          <Text
+            kind="title"
+            role="heading"
+            aria-level={2}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!flush && styles.content}
+          >
             {text ? <Text style={flush && styles.lead}>{text}</Text> : null}
             {children}
           </ScrollView>

@@ -7,26 +7,35 @@ import { Text } from './Text.jsx';
 
 /** `options` are `{ value, label, icon? }`. */
 export function Tabs({ label, value, options, onChange }) {
+  const tabs = options.map((option) => {
+    const selected = option.value === value;
+    const ink = selected ? 'onNavy' : 'navy';
+    return (
+      <Pressable
+        key={option.value}
+        role="tab"
+        aria-selected={selected}
+        onPress={() => onChange(option.value)}
+        style={({ pressed }) => [styles.tab, pressed && styles.pressed, selected && styles.selected]}
+      >
+        {option.icon && <Icon name={option.icon} color={ink} size={14} />}
+        <Text kind="label" color={ink} style={layout.shrink}>
+          {option.label}
+        </Text>
+      </Pressable>
+    );
+  });
   return (
     <View role="tablist" aria-label={label} style={styles.tabs}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        const ink = selected ? 'onNavy' : 'navy';
-        return (
-          <Pressable
-            key={option.value}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed, selected && styles.selected]}
-          >
-            {option.icon && <Icon name={option.icon} color={ink} size={14} />}
-            <Text kind="label" color={ink} style={layout.shrink}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {tabs.length === 4 ? (
+        // Two and two, rather than three and one.
+        <>
+          <View style={styles.pair}>{tabs.slice(0, 2)}</View>
+          <View style={styles.pair}>{tabs.slice(2)}</View>
+        </>
+      ) : (
+        tabs
+      )}
     </View>
   );
 }
@@ -41,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     backgroundColor: colors.card,
   },
+  pair: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   tab: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -7,9 +7,8 @@ import { useToday } from '../../../../../src/data/useClock.js';
 import { AssessmentList } from '../../../../../src/grades/AssessmentList.jsx';
 import { usePlan } from '../../../../../src/grades/reads.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
-import { SyncNowButton } from '../../../../../src/outbox/SyncNowButton.jsx';
-import { Page } from '../../../../../src/ui/Screen.jsx';
-import { EmptyState, Spinner } from '../../../../../src/ui/States.jsx';
+import { NoPeriods } from '../../../../../src/periods/NoPeriods.jsx';
+import { Spinner } from '../../../../../src/ui/States.jsx';
 
 export default function Assessments() {
   const { t } = useTexts();
@@ -22,24 +21,11 @@ export default function Assessments() {
 }
 
 function ByPeriod({ classroom }) {
-  const { t } = useTexts();
   const today = useToday();
   const [periodId, setPeriodId] = useState(useLocalSearchParams().periodId);
   const plan = usePlan(classroom.id);
   const period = periodById(classroom, periodId) ?? currentPeriod(classroom, today);
-  if (!period) {
-    return (
-      <Page>
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('grades.noPeriods')}
-          text={t('grades.noPeriodsHint')}
-        >
-          <SyncNowButton />
-        </EmptyState>
-      </Page>
-    );
-  }
+  if (!period) return <NoPeriods />;
   if (!plan) return <Spinner />;
   return (
     <AssessmentList classroom={classroom} period={period} plan={plan} today={today} onPeriod={setPeriodId} />
