@@ -1,5 +1,7 @@
 // The next data of a period result, built from a standing. Fields that this version does not know are kept.
 import { basisFor } from './basis.js';
+import { sameJson } from './records.js';
+import { assessmentsOf } from './results.js';
 import { standingsOf } from './standing.js';
 import { isBlank } from './text.js';
 
@@ -56,13 +58,22 @@ export const asComplete = (standing, periodId) => nextData(standing, periodId, {
 export const asSubmitted = (standing, periodId) =>
   nextData(standing, periodId, { state: 'submitted', recovery: standing.recovery }, false);
 
+function gradesOf(period, { assessments, results }) {
+  const planned = assessmentsOf(period.id, assessments);
+  const ids = new Set(planned.map(({ id }) => id));
+  return [planned, results.filter(({ assessmentId }) => ids.has(assessmentId))];
+}
+
 /**
  * The drafts that go with a change to grades, so that the school system is not left holding as submitted a number
  * that her screen no longer shows. `before` and `after` are the class's `{ assessments, results }`.
  */
 export function reopenedBy({ classroom, periodResults, before, after }) {
+  const isSettledIn = ({ id }) =>
+    periodResults.some(({ periodId, state }) => periodId === id && state !== 'draft');
   return classroom.periods
-    .filter(({ closed }) => !closed)
+    .filter((period) => !period.closed && isSettledIn(period))
+    .filter((period) => !sameJson(gradesOf(period, before), gradesOf(period, after)))
     .flatMap((period) => {
       const listOf = (grades) => standingsOf({ classroom, period, periodResults, ...grades });
       const earlier = new Map(listOf(before).map(({ student, fingerprint }) => [student.id, fingerprint]));

@@ -5,9 +5,9 @@ import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
-import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
+import { RollList } from '../ui/RollList.jsx';
 import { Footer } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
 import { ContentCard } from './ContentCard.jsx';
@@ -103,7 +103,8 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
 
   return (
     <>
-      <CardList
+      <RollList
+        firstRows={8}
         data={listed ? classroom.students : []}
         renderItem={({ item }) => (
           <MarkLine

@@ -8,25 +8,18 @@ const MAX_SUGGESTIONS = 6;
 // Two double lessons: a parallel class may be a lesson ahead.
 const LOOK_BACK = 4;
 
-const WRITTEN = `class_id = $classId AND kind = 'lesson' AND trim(data ->> 'content') <> ''`;
-const BEFORE = `${entriesWhere(`${WRITTEN} AND key < $key`)} ORDER BY key DESC`;
-const FROM = `${entriesWhere(`${WRITTEN} AND key >= $key`)} ORDER BY key`;
+const written = (side) =>
+  `class_id = asked.id AND kind = 'lesson' AND key ${side} asked.around AND trim(data ->> 'content') <> ''`;
 
-// Through the `entries` view, SQLite would read and sort the class's whole year to find the last few.
-const readWritten = (store, range, params) =>
-  store.list(
-    `SELECT json_remove(data, '$.marks', '$.notes') AS item FROM (SELECT key, data FROM ${range} LIMIT $limit)`,
-    params,
-  );
+// Through the `entries` view, SQLite would read and sort each class's whole year to find the last few.
+const nearest = (side, order, limit) => `json((
+  SELECT json_group_array(json_remove(data, '$.marks', '$.notes'))
+  FROM (SELECT key, data FROM ${entriesWhere(written(side))} ORDER BY key ${order} LIMIT ${limit})))`;
 
-async function readAround(store, classroom, source, date) {
-  const where = { classId: source.id, key: date };
-  const lessons = await Promise.all([
-    readWritten(store, BEFORE, { ...where, limit: LOOK_BACK }),
-    readWritten(store, FROM, { ...where, limit: 2 }),
-  ]);
-  return lessons.flat().map((lesson) => suggestionOf(classroom, source, lesson));
-}
+const WRITTEN_AROUND = `
+  SELECT json_object('id', id,
+    'before', ${nearest('<', 'DESC', LOOK_BACK)}, 'after', ${nearest('>=', 'ASC', 2)}) AS item
+  FROM (SELECT value ->> 0 AS id, value ->> 1 AS around FROM json_each($asked)) asked`;
 
 const suggestionOf = (classroom, source, { date, content, skills }) => ({
   own: source.id === classroom.id,
@@ -39,14 +32,17 @@ const suggestionOf = (classroom, source, { date, content, skills }) => ({
 /** `[{ own, className, date, content, skills }]`: her own class's first, then the nearest in date, each once. */
 export async function readSuggestions(store, classroom, { date, slot }) {
   const parallel = (await readClasses(store)).filter((other) => areParallel(classroom, other));
-  const [last, ...around] = await Promise.all([
-    readWritten(store, BEFORE, { classId: classroom.id, key: lessonKey(date, slot), limit: 1 }),
-    ...parallel.map((source) => readAround(store, classroom, source, date)),
-  ]);
+  const asked = [[classroom.id, lessonKey(date, slot)], ...parallel.map(({ id }) => [id, date])];
+  const found = new Map((await store.list(WRITTEN_AROUND, { asked })).map((row) => [row.id, row]));
+  const last = found.get(classroom.id).before.slice(0, 1);
+  const around = parallel.flatMap((source) => {
+    const { before, after } = found.get(source.id);
+    return [...before, ...after].map((lesson) => suggestionOf(classroom, source, lesson));
+  });
   const distance = (suggestion) => Math.abs(daysBetween(date, suggestion.date));
   const all = [
     ...last.map((lesson) => suggestionOf(classroom, classroom, lesson)),
-    ...around.flat().sort((a, b) => distance(a) - distance(b)),
+    ...around.sort((a, b) => distance(a) - distance(b)),
   ];
   return groupsOf(all, ({ content }) => content)
     .map(([first]) => first)

@@ -1,14 +1,15 @@
 // A page that holds a table: the names stay put while the columns scroll, and the head while the rows do.
-import { isValidElement, useDeferredValue, useState } from 'react';
+import { isValidElement, useState } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, corners, sizes, space } from '../theme.js';
 import { grounds } from './grounds.js';
 import { Icon } from './Icon.jsx';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
+import { useDrawnRows } from './useDrawnRows.js';
 
 const COLUMN_WIDTH = 72;
-const FIRST_ROWS = 10;
+const FIRST_ROWS = 6;
 const HEAD = [1];
 // Beyond this, a name and one figure no longer fit side by side on a small phone.
 const MAX_TEXT_SCALE = 1.5;
@@ -22,7 +23,7 @@ const MAX_TEXT_SCALE = 1.5;
 export function Table({ label, corner, columns, rows, header, footer }) {
   const { width, fontScale } = useWindowDimensions();
   const [{ onScroll, following }] = useState(linkedScroll);
-  const shown = rows.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  const shown = useDrawnRows(rows, FIRST_ROWS);
   const nameWidth = { width: Math.round(Math.min(width, sizes.column) * 0.4) };
   const scale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
   const widths = columns.map((column) => ({ width: Math.round((column.width ?? COLUMN_WIDTH) * scale) }));

@@ -9,6 +9,7 @@ import { DASH, dotted } from '../../../../src/i18n/format.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { space } from '../../../../src/theme.js';
 import { Badge } from '../../../../src/ui/Badge.jsx';
+import { BelowTheFold } from '../../../../src/ui/BelowTheFold.jsx';
 import { RowCard } from '../../../../src/ui/Card.jsx';
 import { Fact } from '../../../../src/ui/Fact.jsx';
 import { Heading } from '../../../../src/ui/Heading.jsx';
@@ -71,15 +72,17 @@ function Rules({ classroom }) {
           />
         ))}
       </RowCard>
-      <Heading>{t('classes.calendar')}</Heading>
-      <RowCard>
-        <View style={styles.calendar}>
-          <SchoolCalendar classroom={classroom} date={today} onMonth={setMonth} />
-        </View>
-        {namedDays.map(({ date, label }) => (
-          <Fact key={date} label={format.weekdayAndDay(date)} value={label} />
-        ))}
-      </RowCard>
+      <BelowTheFold>
+        <Heading>{t('classes.calendar')}</Heading>
+        <RowCard>
+          <View style={styles.calendar}>
+            <SchoolCalendar classroom={classroom} date={today} onMonth={setMonth} />
+          </View>
+          {namedDays.map(({ date, label }) => (
+            <Fact key={date} label={format.weekdayAndDay(date)} value={label} />
+          ))}
+        </RowCard>
+      </BelowTheFold>
     </Page>
   );
 }

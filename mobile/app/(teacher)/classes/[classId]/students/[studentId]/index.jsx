@@ -1,5 +1,4 @@
 // A student's page: warnings, attendance, results, texts and notes.
-import { useDeferredValue } from 'react';
 import { useTexts } from '../../../../../../src/i18n/useTexts.js';
 import { openStudent } from '../../../../../../src/students/openStudent.js';
 import { StudentAttendance } from '../../../../../../src/students/StudentAttendance.jsx';
@@ -7,6 +6,7 @@ import { StudentResults } from '../../../../../../src/students/StudentResults.js
 import { StudentScreen } from '../../../../../../src/students/StudentScreen.jsx';
 import { StudentSummary } from '../../../../../../src/students/StudentSummary.jsx';
 import { StudentWritings } from '../../../../../../src/students/StudentWritings.jsx';
+import { BelowTheFold } from '../../../../../../src/ui/BelowTheFold.jsx';
 import { Button } from '../../../../../../src/ui/Button.jsx';
 import { layout } from '../../../../../../src/ui/layout.js';
 import { Footer, Page } from '../../../../../../src/ui/Screen.jsx';
@@ -17,15 +17,15 @@ export default function Student() {
 
 function Profile({ profile }) {
   const { t } = useTexts();
-  // What lies below the first screenful is drawn after it.
-  const whole = useDeferredValue(true, false);
   return (
     <>
       <Page>
         <StudentSummary profile={profile} />
         <StudentAttendance profile={profile} />
-        {whole && <StudentResults profile={profile} />}
-        {whole && <StudentWritings profile={profile} />}
+        <BelowTheFold>
+          <StudentResults profile={profile} />
+          <StudentWritings profile={profile} />
+        </BelowTheFold>
       </Page>
       <Footer>
         <Button
