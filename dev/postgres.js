@@ -41,6 +41,10 @@ export const createDatabase = (url) =>
 
 export async function dropDatabase(url) {
   const server = withDatabase(url, 'postgres');
+  const found = await query(server, 'select from pg_database where datname = $1', [databaseName(url)]);
+  if (found.length === 0) return;
+  // A server that still runs would otherwise connect again before the drop.
+  await query(server, `alter database ${quotedName(url)} allow_connections false`);
   // Not "with (force)": for an ordinary user, that fails whenever autovacuum is at work in the database.
   await query(
     server,

@@ -109,7 +109,10 @@ test('/health fails once PostgreSQL cannot be reached', async (t) => {
 test('200 syncs at once are answered while the school system still hangs, and so is /health', async (t) => {
   const { date } = nthLesson(0).data;
   const world = staffedWorld(200, { periods: [{ startDate: date, endDate: date }] });
-  const stack = await stage(t, { world });
+  const stack = await stage(t, {
+    world,
+    timing: { deadlineMs: NEVER, callTimeoutMs: NEVER, leaseMs: NEVER },
+  });
   const phones = await Promise.all(times(200, (n) => signIn(stack.server, `prof${n}`)));
   await Promise.all(phones.map((phone) => phone.refresh()));
   await stack.server.close();
