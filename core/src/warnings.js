@@ -84,8 +84,8 @@ function belowPass(rule, period, standing, today) {
   if (!standing?.belowPass || standing.needsOverride) return null;
   const partial = isUnderWay(period, standing, today) && standing.source === 'computed';
   // Half way through a period, everybody's sum is under the pass mark.
-  const stillAdding =
-    partial && rule.formula === 'sum' && (standing.incomplete || !isPeriodDue(period, today));
+  const gradesToCome = today <= period.endDate && (standing.incomplete || !isPeriodDue(period, today));
+  const stillAdding = partial && rule.formula === 'sum' && gradesToCome;
   return stillAdding ? null : { kind: 'belowPass', value: standing.value, partial };
 }
 
