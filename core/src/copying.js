@@ -58,12 +58,16 @@ export function copyProblems(classroom, copy) {
 /** Two assessments of one class repeat each other when they have the same title in the same period. */
 export const areTwins = (a, b) => a.periodId === b.periodId && sameWords(a.title, b.title);
 
-/** The class's lesson day closest to `date`, the later of two. It never leaves the period of `date`. */
-export function nearestLessonDay(classroom, date) {
+/**
+ * The class's lesson day closest to `date`, the later of two. It never leaves the period of `date`, nor puts in
+ * the past what is planned for `today` or later.
+ */
+export function nearestLessonDay(classroom, date, today) {
   const own = periodOn(classroom, date);
   const open = (own ? [own] : classroom.periods).filter(({ closed }) => !closed);
   const [nearest] = Object.keys(classroom.days)
     .filter((day) => open.some((period) => isInPeriod(period, day)) && slotsOn(classroom, day).length > 0)
+    .filter((day) => date < today || day >= today)
     .map((day) => ({ day, distance: Math.abs(daysBetween(date, day)) }))
     .sort((a, b) => a.distance - b.distance || compareText(b.day, a.day));
   return nearest?.day ?? null;

@@ -74,8 +74,14 @@ test('a twin has the same title in the same period', () => {
 
 test('the nearest lesson day stays in the period', () => {
   const to = aClassroom({ days: { '2026-04-07': { slots: 0 } } });
-  assert.equal(nearestLessonDay(to, '2026-04-07'), '2026-04-08');
-  assert.equal(nearestLessonDay(to, '2026-05-30'), '2026-05-29');
-  assert.equal(nearestLessonDay(to, '2026-06-05'), '2026-06-08');
-  assert.equal(nearestLessonDay(aClassroom({ closed: ['p1'] }), '2026-05-29'), null);
+  assert.equal(nearestLessonDay(to, '2026-04-07', '2026-12-01'), '2026-04-08');
+  assert.equal(nearestLessonDay(to, '2026-05-30', '2026-12-01'), '2026-05-29');
+  assert.equal(nearestLessonDay(to, '2026-06-05', '2026-12-01'), '2026-06-08');
+  assert.equal(nearestLessonDay(aClassroom({ closed: ['p1'] }), '2026-05-29', '2026-12-01'), null);
+});
+
+test('an assessment still to come is never moved into the past', () => {
+  const to = aClassroom({ days: { '2026-04-10': { slots: 0 } } });
+  assert.equal(nearestLessonDay(to, '2026-04-10', '2026-04-09'), '2026-04-09');
+  assert.equal(nearestLessonDay(to, '2026-04-10', '2026-04-10'), '2026-04-13');
 });

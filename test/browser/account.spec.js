@@ -108,6 +108,34 @@ test('pending work outlives a restart with no server, and an expired session', a
   expect(school.record(lessonOn(FRIDAY)).data.marks.s1).toBe('absent');
 });
 
+test('a colleague who signs in after her sees none of her work, and is asked before leaving with no server', async ({
+  app,
+  page,
+  stack,
+  world,
+}) => {
+  await app.signIn();
+  await app.cutServer();
+  await openRollCall(page);
+  await saveRollCall(page);
+  await goBack(page);
+  await expect(shown(page, 'falta a aula 2')).toBeVisible();
+
+  await stack.restartServer({ now: () => new Date(Date.now() + 400 * 86_400_000) });
+  await app.goOnline();
+  await button(page, 'Entrar de novo').click();
+  await app.signIn(world.teachers[1]);
+  await expect(button(page, /^Turma 101 · .*Sincronizada$/)).toBeVisible();
+  await expect(page.getByText('falta a aula 2')).toHaveCount(0);
+
+  await app.cutServer();
+  await button(page, 'Configurações').click();
+  await button(page, 'Sincronizar agora').click();
+  await expect(shown(page, 'Tudo fica salvo neste aparelho.')).toBeVisible();
+  await button(page, 'Sair').click();
+  await expect(page.getByRole('dialog')).toContainText('Não há conexão com o servidor');
+});
+
 test('a screen that crashes shows a way back', async ({ app, page }) => {
   await app.signIn();
   await button(page, /^Turma 101 · .*ano/).click();

@@ -3,7 +3,7 @@ import { lessonRecord } from '../../dev/sample/index.js';
 import { aprilWorld, FRIDAY, FRIDAY_NIGHT, lessonOn } from './support/april.js';
 import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
-import { button, openRollCall, saveRollCall, shown } from './support/screens.js';
+import { button, goBack, openRollCall, saveRollCall, shown } from './support/screens.js';
 
 const component = {
   id: 'math',
@@ -108,14 +108,15 @@ test.describe('in the roll call', () => {
 });
 
 test.describe('with five parallel classes', () => {
+  const offDay = { days: { [exam.date]: { slots: 0 } } };
   test.use({
     world: aprilWorld({
       component,
-      classes: [{ assessments: [exam] }, {}, {}, {}, {}, {}, { grade: '2º ano' }],
+      classes: [{ assessments: [exam] }, {}, {}, {}, offDay, offDay, { grade: '2º ano' }],
     }),
   });
 
-  test('one assessment goes to all five in five taps, and never twice unawares', async ({
+  test('one assessment goes to all five in six taps, each on a lesson day, and never twice unawares', async ({
     app,
     page,
     school,
@@ -132,17 +133,19 @@ test.describe('with five parallel classes', () => {
     await button(page, /^Turma 101 · .*ano/).click();
     await button(page, 'Avaliações').click();
     await openCopy();
+    await button(page, 'Usar o dia de aula mais próximo').click();
     await button(page, 'Copiar').click();
     await expect(shown(page, 'Copiado para 5 turmas.')).toBeVisible();
-    expect(await taps.evaluate((seen) => seen.length)).toBe(5);
+    expect(await taps.evaluate((seen) => seen.length)).toBe(6);
 
     await openCopy();
-    await expect(shown(page, 'A turma já tem “Prova de frações”, em 28/04.')).toHaveCount(5);
+    await expect(shown(page, /^A turma já tem “Prova de frações”, em 2[89]\/04/)).toHaveCount(5);
     await expect(button(page, 'Copiar')).toBeDisabled();
 
     await app.goOnline();
-    for (const classId of ['c2', 'c3', 'c4', 'c5', 'c6'])
-      await expect.poll(() => school.records(classId, 'assessment')).toMatchObject([{ data: exam }]);
+    const moved = { ...exam, date: '2026-04-29' };
+    for (const [classId, data] of Object.entries({ c2: exam, c3: exam, c4: exam, c5: moved, c6: moved }))
+      await expect.poll(() => school.records(classId, 'assessment')).toMatchObject([{ data }]);
     expect(school.records('c7', 'assessment')).toEqual([]);
   });
 });
@@ -185,6 +188,11 @@ test.describe('with a class of another calendar and rule', () => {
     await button(second, /^Data:/).click();
     await button(page.getByRole('dialog'), /, 14 de maio,/).click();
     await expect(second).toContainText('qui., 14/05 · 1º semestre');
+    await goBack(page);
+    await button(page, 'Copiar o plano para outras turmas').click();
+    await expect(second).toContainText('qui., 14/05');
+    await app.restart('/to-do');
+    await button(page, /Cópia do plano: 2º trimestre/).click();
     await button(second, 'Não copiar').click();
     await button(page, 'Copiar').click();
     await expect(shown(page, 'Copiado para 1 turma.')).toBeVisible();

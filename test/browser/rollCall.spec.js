@@ -166,6 +166,35 @@ test.describe('with students who came and went', () => {
   });
 });
 
+test('a double lesson is typed once, though she first picks one slot and the wrong date', async ({
+  page,
+  school,
+}) => {
+  const held = () => school.records('c1', 'lesson').map(({ data }) => data);
+  await openRollCall(page);
+  await markOf(page, 'Bernardo Klein', 'Falta').click();
+  await page.getByLabel('Aula do dia').selectOption('1,2');
+  await expect(shown(page, 'Veio só a uma das aulas?')).toBeVisible();
+  await expect(shown(page, 'Recuperamos')).toHaveCount(0);
+  await pickDate(page, '16 de abril');
+  await button(page, 'Trazer para 16/04').click();
+  await expect(markOf(page, 'Bernardo Klein', 'Falta')).toBeChecked();
+  await saveRollCall(page);
+
+  await goBack(page);
+  await button(page, 'Dia anterior').click();
+  await button(page, /^Turma 101 .*3 de 4 presentes/).click();
+  await page.getByRole('textbox', { name: 'Conteúdo da aula' }).fill('Frações');
+  await button(page, 'Salvar').click();
+  const lesson = { date: '2026-04-16', content: 'Frações', marks: marksFor(4, { s2: 'absent' }) };
+  await expect.poll(held).toEqual([1, 2].map((slot) => ({ ...lesson, slot })));
+
+  await button(page, /^Turma 101 .*3 de 4 presentes/).click();
+  await button(page, 'Excluir as 2 aulas').click();
+  await button(page, 'Excluir').click();
+  await expect.poll(held).toEqual([null, null]);
+});
+
 test('typing outlives All present, a sync and the app being killed', async ({ app, page, school }) => {
   const content = page.getByRole('textbox', { name: 'Conteúdo da aula' });
   await app.goOffline();

@@ -47,16 +47,18 @@ export function ContentCard({ classroom, date, slot, content, skills, readOnly, 
           <Text kind="strong" style={styles.title}>
             {t('attendance.contentShort')}
           </Text>
-          {!readOnly && (
-            <Tool icon="history" label={t('reuse.content.open')} onPress={() => setDialog('contents')} />
-          )}
-          {offersSkills(classroom.component, skills, readOnly) && (
-            <Tool
-              icon="bullseye-arrow"
-              label={t('reuse.skills.count', { count: skills.length })}
-              onPress={() => setDialog('skills')}
-            />
-          )}
+          <View style={styles.tools}>
+            {!readOnly && (
+              <Tool icon="history" label={t('reuse.content.open')} onPress={() => setDialog('contents')} />
+            )}
+            {offersSkills(classroom.component, skills, readOnly) && (
+              <Tool
+                icon="bullseye-arrow"
+                label={t('reuse.skills.count', { count: skills.length })}
+                onPress={() => setDialog('skills')}
+              />
+            )}
+          </View>
         </View>
         <TextInput
           ref={field}
@@ -126,12 +128,15 @@ const styles = StyleSheet.create({
     marginRight: -space.sm,
   },
   title: { flexGrow: 1, paddingVertical: space.sm },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   tool: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: sizes.target, paddingHorizontal: 6 },
   pressed: { opacity: 0.6 },
   field: {
     ...typeScale.body,
     minHeight: 32,
     maxHeight: 168,
+    // On a phone the field grows with its text; a browser has to be told.
+    fieldSizing: 'content',
     padding: 0,
     color: colors.text,
     textAlignVertical: 'top',

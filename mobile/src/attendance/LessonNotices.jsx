@@ -2,14 +2,17 @@
 import { hasRollCall, parseLessonKey } from '@caderneta/core';
 import { router } from 'expo-router';
 import { RestoredDraftNotice } from '../data/DraftNotices.jsx';
+import { useWrite } from '../data/useWrite.js';
+import { writeDraft } from '../db/drafts.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { draftLink } from '../todo/useToDo.js';
 import { Notice } from '../ui/Notice.jsx';
+import { slotsOfForm } from './form.js';
 
 /** `entries` are those of the form's slots as they stand now, deleted ones included. */
-export function LessonNotices({ classroom, opening, draft, problem, entries, onMove }) {
+export function LessonNotices({ classroom, opening, draft, problem, entries, onMove, onChoose }) {
   const texts = useTexts();
   const { t } = texts;
   const { form } = draft;
@@ -32,10 +35,32 @@ export function LessonNotices({ classroom, opening, draft, problem, entries, onM
           actions={[{ label: t('outbox.review'), onPress: () => router.replace(draftLink(opening.name)) }]}
         />
       )}
+      {!problem && opening.leftBehind?.here && (
+        <LeftBehindNotice {...opening.leftBehind} disabled={edited} onChoose={onChoose} />
+      )}
       {!problem && (!opening.carried || opening.outdated) && (
         <RestoredDraftNotice draft={draft} outdated={opening.outdated} />
       )}
     </>
+  );
+}
+
+// She may notice the wrong date only after marking everyone.
+function LeftBehindNotice({ date, name, here, disabled, onChoose }) {
+  const { t, format } = useTexts();
+  const write = useWrite();
+  const bring = () =>
+    write(
+      (store) => writeDraft(store, name, here),
+      () => onChoose({ slots: slotsOfForm(here).join(), from: name.key }),
+    );
+  return (
+    <Notice
+      tone="navy"
+      icon="file-restore-outline"
+      text={t('attendance.leftBehind', { date: format.day(date) })}
+      actions={[{ label: t('attendance.bring', { date: format.day(here.date) }), disabled, onPress: bring }]}
+    />
   );
 }
 

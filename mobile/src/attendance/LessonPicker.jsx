@@ -1,4 +1,5 @@
 // The roll call's date and slot.
+import { hasRollCall } from '@caderneta/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SchoolDayDialog } from '../classes/SchoolDayDialog.jsx';
@@ -18,7 +19,10 @@ export function LessonPicker({ classroom, date, slots, day, together, onDate, on
   const choices = [...day.map(({ slot }) => [slot]), ...(together ? slotsTogether(day) : []), slots];
   const labelOf = (choice) => {
     const name = slotsText(texts, choice);
-    return lessonIn(day, choice[0]) ? t('attendance.slotRecorded', { name, count: choice.length }) : name;
+    const lesson = lessonIn(day, choice[0]);
+    return lesson && hasRollCall(classroom.students, lesson)
+      ? t('attendance.slotRecorded', { name, count: choice.length })
+      : name;
   };
   const options = [...new Map(choices.map((choice) => [choice.join(), labelOf(choice)]))];
 

@@ -69,6 +69,7 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
         problem={problem}
         entries={movedFrom ? [] : own}
         onMove={move}
+        onChoose={choose}
       />
       {opening.sheHadDeleted && actions}
       {listed && (
@@ -118,6 +119,7 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
           />
         )}
         header={header}
+        empty={listed ? <Text color="quiet">{t('attendance.noStudents')}</Text> : null}
         footer={
           <>
             {markable && <Text kind="small">{t('attendance.tapName', { count: lessons.length })}</Text>}

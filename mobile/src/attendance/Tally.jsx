@@ -1,25 +1,30 @@
-// The count beside Save. Slots taken together get a line each when their counts differ.
-import { countMarks, sameJson } from '@caderneta/core';
+// The count beside Save, with anyone whom Save would leave unmarked.
+import { countMarks, isEnrolledOn, sameJson } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
 import { Text } from '../ui/Text.jsx';
-import { absencesText, slotsText } from './wording.js';
+import { slotsOfForm } from './form.js';
+import { absencesText, presenceText, slotsText } from './wording.js';
 
 export function Tally({ students, form }) {
   const texts = useTexts();
-  const counts = form.lessons.map(({ marks }) => countMarks(students, { date: form.date, marks }));
-  const present = (count) => texts.t('attendance.presentOf', count);
+  const { date, lessons } = form;
+  const counts = lessons.map(({ marks }) => countMarks(students, { date, marks }));
+  const alike = counts.every((count) => sameJson(count, counts[0]));
+  const unmarked = students.filter(
+    (student) => isEnrolledOn(student, date) && lessons.some(({ marks }) => !marks[student.id]),
+  ).length;
   return (
     <View accessible aria-live="polite" style={styles.tally}>
-      {counts.every((count) => sameJson(count, counts[0])) ? (
-        <>
-          <Text kind="strong">{present(counts[0])}</Text>
-          <Text kind="small">{absencesText(texts, counts[0])}</Text>
-        </>
+      <Text kind="strong">{presenceText(texts, counts)}</Text>
+      {unmarked > 0 ? (
+        <Text kind="small" color="waiting">
+          {texts.t('attendance.unmarkedCount', { count: unmarked })}
+        </Text>
       ) : (
-        form.lessons.map(({ slot }, index) => (
-          <Text key={slot} kind="label">{`${slotsText(texts, [slot])}: ${present(counts[index])}`}</Text>
-        ))
+        <Text kind="small">
+          {alike ? absencesText(texts, counts[0]) : slotsText(texts, slotsOfForm(form))}
+        </Text>
       )}
     </View>
   );

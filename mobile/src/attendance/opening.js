@@ -4,7 +4,7 @@ import { dropDraft, readDrafts, writeDraft } from '../db/drafts.js';
 import { readConflict } from '../db/log.js';
 import { readEntries, readEntry } from '../db/records.js';
 import { filledFrom, formFor, isOutdated, slotsOfForm } from './form.js';
-import { leftOut, refitted } from './refitting.js';
+import { leftOut, redated, refitted } from './refitting.js';
 import { chooseSlots, slotsOfDay } from './slots.js';
 
 export const ROLL_CALL = 'rollCall';
@@ -76,7 +76,7 @@ async function fromDrafts(scene, asked) {
 /**
  * `slots` may be empty, for the day's draft or else its first unrecorded slot. `conflict` is a conflict copy's
  * id, `move` the key of a lesson that is being moved here, and `from` the key of the draft that she had open
- * when she picked this date or these slots.
+ * when she picked this date or these slots. That draft is `carried` here, or else `leftBehind` on its own date.
  */
 export async function readOpening(store, classroom, { date, slots, conflict, move, from }, newId) {
   const classId = classroom.id;
@@ -90,7 +90,10 @@ export async function readOpening(store, classroom, { date, slots, conflict, mov
 
   const latest = slots.length === 0 && !move && drafts.find(({ body }) => body.date === date);
   const asked = latest ? slotsOfForm(latest.body) : slots;
-  const form = formOf(chooseSlots(asked, slotsOfDay(classroom, date, entries)));
+  const day = slotsOfDay(classroom, date, entries);
+  const form = formOf(chooseSlots(asked, day));
+  const behind = !latest && drafts.find(({ key, body }) => key === from && body.date !== date);
+  const free = day.flatMap(({ slot, lesson }) => (lesson ? [] : slot));
   const {
     key,
     restored = null,
@@ -103,6 +106,10 @@ export async function readOpening(store, classroom, { date, slots, conflict, mov
     name: nameOf(key),
     restored,
     carried: Boolean(restored) && key === from,
+    leftBehind:
+      behind && !restored
+        ? { date: behind.body.date, name: nameOf(from), here: redated(behind.body, formOf(free)) }
+        : null,
     outdated: Boolean(restored) && anyOutdated(restored, form),
   };
 }

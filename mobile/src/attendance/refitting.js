@@ -48,3 +48,16 @@ export function leftOut(draft, slots, byHand) {
   });
   return lessons.length > 0 ? narrowed(draft, lessons) : null;
 }
+
+/** A new roll call's `draft` over `free`, the form of another day's unrecorded slots; null if marks would be lost. */
+export function redated(draft, free) {
+  const count = free.lessons.length;
+  const fits = (lesson, index) =>
+    !lesson.saved && (index < count || sameJson(lesson.marks, draft.lessons[0].marks));
+  if (count === 0 || draft.conflictIds || !draft.lessons.every(fits)) return null;
+  const lessons = draft.lessons.slice(0, count).map(({ marks }, index) => {
+    const now = free.lessons[index];
+    return { ...now, marks: { ...now.marks, ...marks } };
+  });
+  return { ...free, ...wordsOf(draft), lessons };
+}

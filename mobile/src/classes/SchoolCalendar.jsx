@@ -1,6 +1,7 @@
 // A class's calendar: its school days, its lesson days, and those whose lessons are recorded.
-import { isSchoolDay, lessonKey, slotsOn } from '@caderneta/core';
+import { hasRollCall, isSchoolDay, lessonKey, slotsOn } from '@caderneta/core';
 import { useRead } from '../data/reads.js';
+import { entriesWhere } from '../db/records.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { MonthCalendar } from '../ui/MonthCalendar.jsx';
 
@@ -11,18 +12,20 @@ const LOOKS = {
   schoolDay: { tone: 'quiet' },
 };
 
-const useRecordedKeys = (classId) =>
-  useRead(['recorded lessons', classId], { topics: ['lesson'], classId }, (store) =>
-    store.list(
-      'SELECT json_quote(key) AS item FROM lessons WHERE teacher_id = $teacher AND class_id = $classId',
-      { classId },
-    ),
+const MARKED = `SELECT json_array(key, lacks <> 'marks') AS item
+  FROM ${entriesWhere(`class_id = $classId AND kind = 'lesson'`, 'key, lacks')} WHERE lacks <> 'record'`;
+
+/** `[key, whether it has any mark]` for each of the class's lessons. */
+const useMarked = (classId) =>
+  useRead(['marked lessons', classId], { topics: ['lesson'], classId }, (store) =>
+    store.list(MARKED, { classId }),
   );
 
-function kindOfDay(classroom, date, recordedKeys) {
+function kindOfDay(classroom, date, marked) {
   const slots = slotsOn(classroom, date);
   if (slots.length === 0) return isSchoolDay(classroom, date) ? 'schoolDay' : 'dayOff';
-  const recorded = slots.filter((slot) => recordedKeys.has(lessonKey(date, slot))).length;
+  const isTaken = (key) => marked.get(key) || (marked.has(key) && hasRollCall(classroom.students, { date }));
+  const recorded = slots.filter((slot) => isTaken(lessonKey(date, slot))).length;
   if (recorded === 0) return 'lessonDay';
   return recorded === slots.length ? 'recorded' : 'partlyRecorded';
 }
@@ -30,12 +33,12 @@ function kindOfDay(classroom, date, recordedKeys) {
 /** Takes MonthCalendar's props, and spans the class's year unless `from` and `to` say otherwise. */
 export function SchoolCalendar({ classroom, ...calendar }) {
   const { t } = useTexts();
-  const recordedKeys = new Set(useRecordedKeys(classroom.id));
+  const marked = new Map(useMarked(classroom.id));
   const dates = [calendar.date, ...Object.keys(classroom.days)].sort();
   const described = (kind) => ({ ...LOOKS[kind], label: t(`classes.day.${kind}`) });
 
   function describe(date) {
-    const day = described(kindOfDay(classroom, date, recordedKeys));
+    const day = described(kindOfDay(classroom, date, marked));
     return { ...day, label: [day.label, classroom.days[date]?.label].filter(Boolean).join(', ') };
   }
 

@@ -10,7 +10,17 @@ import { Row } from '../ui/Row.jsx';
 import { marksIn } from './form.js';
 import { lessonText } from './wording.js';
 
-export function ColumnDialog({ classroom, column, form, onAllPresent, onRevert, onClose }) {
+/** `earlier` is a lesson of the same day whose marks it can take. */
+export function ColumnDialog({
+  classroom,
+  column,
+  form,
+  earlier,
+  onRepeat,
+  onAllPresent,
+  onRevert,
+  onClose,
+}) {
   const texts = useTexts();
   const { t } = texts;
   const { key, date, slot, saved, problem, rejection } = column;
@@ -49,6 +59,9 @@ export function ColumnDialog({ classroom, column, form, onAllPresent, onRevert, 
           detail={problemText(texts, rejection)}
         />
       )}
+      {!problem &&
+        earlier &&
+        action('content-copy', t('month.repeat', { slot: earlier.slot }), () => onRepeat(column, earlier))}
       {!problem && action('check-all', t('attendance.allPresent'), () => onAllPresent(column))}
       {touched && action('undo', t(saved ? 'month.revert' : 'month.leaveBlank'), () => onRevert([key]))}
       {/* A lesson open in two forms would be saved twice, and conflict with itself. */}

@@ -14,7 +14,7 @@ import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { ColumnDialog } from './ColumnDialog.jsx';
 import { stateOfColumn } from './ColumnHead.jsx';
-import { columnsOf, lockedKeys, outdatedColumns } from './form.js';
+import { columnsOf, lessonToRepeat, lockedKeys, outdatedColumns } from './form.js';
 import { Grid } from './Grid.jsx';
 import { OtherMonthsNotice } from './OtherMonthsNotice.jsx';
 import { useMonth } from './useMonth.js';
@@ -45,7 +45,7 @@ export function MonthForm({ classroom, month, entries, drafts }) {
 
 function Sheet({ opening, unsavedMonths, students, columns }) {
   const { t } = useTexts();
-  const { draft, tap, markAllPresent, revert, undo, save } = useMonth(opening);
+  const { draft, tap, markAllPresent, repeat, revert, undo, save } = useMonth(opening);
   const [openKey, setOpenKey] = useState(null);
   const { form } = draft;
   const isBlank = (column) => stateOfColumn(column, form) === 'blank';
@@ -53,6 +53,11 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
   const locked = lockedKeys(columns, form);
   const toSave = Object.keys(form.lessons).length - locked.length;
   const lacking = (columns.length === 0 && 'noLessons') || (students.length === 0 && 'noStudents');
+
+  function tapColumn(column) {
+    if (isBlank(column) && !lessonToRepeat(columns, form, column)) markAllPresent(column);
+    else setOpenKey(column.key);
+  }
 
   return (
     <>
@@ -74,13 +79,7 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
           />
         </Page>
       ) : (
-        <Grid
-          students={students}
-          columns={columns}
-          form={form}
-          onCell={tap}
-          onColumn={(column) => (isBlank(column) ? markAllPresent(column) : setOpenKey(column.key))}
-        />
+        <Grid students={students} columns={columns} form={form} onCell={tap} onColumn={tapColumn} />
       )}
       <Footer>
         <StorageNotice draft={draft} />
@@ -93,6 +92,8 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
           classroom={opening.classroom}
           column={opened}
           form={form}
+          earlier={lessonToRepeat(columns, form, opened)}
+          onRepeat={repeat}
           onAllPresent={markAllPresent}
           onRevert={revert}
           onClose={() => setOpenKey(null)}

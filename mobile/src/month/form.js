@@ -71,6 +71,16 @@ function withMarks(form, students, { key, date, slot, basedOn, saved, recorded }
 export const withAllPresent = (form, students, column) =>
   withMarks(form, students, column, ({ marks }) => allPresent(students, column.date, marks));
 
+/** The day's latest lesson before `column` that has an absence to repeat in it, if any. */
+export const lessonToRepeat = (columns, form, { date, slot }) =>
+  columns
+    .filter((each) => each.date === date && each.slot < slot)
+    .filter((each) => Object.values(marksIn(form, each) ?? {}).some((mark) => mark !== 'present'))
+    .at(-1);
+
+export const withMarksOf = (form, students, column, source) =>
+  withMarks(form, students, column, ({ marks }) => ({ ...marks, ...marksIn(form, source) }));
+
 const AFTER = { present: 'absent', absent: 'justified', justified: 'present' };
 
 /**

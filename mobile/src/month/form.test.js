@@ -4,12 +4,14 @@ import { aClassroom, aLesson, aStudent, leftOn, TODAY } from '../../../core/test
 import {
   columnsOf,
   firstToShow,
+  lessonToRepeat,
   lockedKeys,
   marksIn,
   outdatedColumns,
   planOf,
   UNTOUCHED,
   withAllPresent,
+  withMarksOf,
   withNextMark,
 } from './form.js';
 
@@ -102,4 +104,15 @@ test('the grid opens at her draft, or else at the first lesson with no roll call
   const columns = may([entryOf(aLesson('2026-05-01', { s1: 'present' }))]);
   assert.equal(firstToShow(columns, UNTOUCHED), 1);
   assert.equal(firstToShow(columns, tapped(on('05'), first)), 4);
+});
+
+test("a double lesson's absences are marked once, and repeated in its second column", () => {
+  const later = may().find(({ key }) => key === '2026-05-05/2');
+  assert.equal(lessonToRepeat(may(), withAllPresent(UNTOUCHED, students, on('05')), later), undefined);
+  const form = tapped(on('05'), second);
+  const edits = editsOf(withMarksOf(form, students, later, lessonToRepeat(may(), form, later)));
+  assert.deepEqual(
+    edits.map(({ data }) => data.marks),
+    Array(2).fill({ s1: 'present', s2: 'absent' }),
+  );
 });

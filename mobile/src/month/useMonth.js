@@ -7,7 +7,7 @@ import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
-import { MONTH, planOf, UNTOUCHED, withAllPresent, withNextMark, without } from './form.js';
+import { MONTH, planOf, UNTOUCHED, withAllPresent, withMarksOf, withNextMark, without } from './form.js';
 
 export function useMonth({ classroom, month, restored, today }) {
   const texts = useTexts();
@@ -55,6 +55,7 @@ export function useMonth({ classroom, month, restored, today }) {
     draft,
     tap,
     markAllPresent: (column) => step((latest) => withAllPresent(latest, students, column)),
+    repeat: (column, source) => step((latest) => withMarksOf(latest, students, column, source)),
     revert: (keys) => step((latest) => without(latest, keys)),
     undo: earlier.length > 0 ? undo : null,
     save,

@@ -1,5 +1,6 @@
 // The frame of a screen about one unsent record or conflict, which a sync may settle while she looks at it.
 import { useLocalSearchParams } from 'expo-router';
+import { classTitle } from '../classes/wording.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
 import { Button } from '../ui/Button.jsx';
@@ -13,7 +14,10 @@ export function GroupScreen({ groups, Details }) {
   const { id } = useLocalSearchParams();
   const group = groups?.find((each) => each.id === id);
   return (
-    <Screen title={group ? recordTitle(texts, group) : texts.t('outbox.title')} subtitle={group?.className}>
+    <Screen
+      title={group ? recordTitle(texts, group) : texts.t('outbox.title')}
+      subtitle={group && classTitle(group.classroom)}
+    >
       {!groups && <Spinner />}
       {group && <Details group={group} />}
       {groups && !group && (

@@ -44,7 +44,7 @@ const FIELDS = {
     namedFields(texts, {
       title,
       period: periodById(classroom, periodId)?.name,
-      date: texts.format.date(date),
+      date: date && texts.format.date(date),
       instrument,
       weight: weight && texts.format.number(weight),
       description,

@@ -1,19 +1,22 @@
 // Copying to other classes: parallel ones first, each with the copies that it would get.
 import { areParallel } from '@caderneta/core';
-import { Fragment, useDeferredValue } from 'react';
+import { Fragment, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { classTitle } from '../classes/wording.js';
+import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
+import { useToday } from '../data/useClock.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
+import { Notice } from '../ui/Notice.jsx';
 import { ChoiceRow, Row } from '../ui/Row.jsx';
 import { Footer, Page } from '../ui/Screen.jsx';
 import { Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
-import { targetsOf } from './copies.js';
+import { betterDayFor, targetsOf } from './copies.js';
 import { CopyLine, factsText } from './CopyLine.jsx';
 import { useCopies } from './useCopies.js';
 
@@ -21,9 +24,10 @@ import { useCopies } from './useCopies.js';
 const FIRST_LINES = 8;
 
 /** `source` is as planCopies takes it, with `period` when a whole plan is copied. `others` are class rows. */
-export function CopyForm({ source, others }) {
+export function CopyForm({ source, others, opening }) {
   const { t } = useTexts();
-  const { ticked, copies, mends, current, tick, mend, save } = useCopies(source, others);
+  const today = useToday();
+  const { draft, ticked, copies, current, tick, mend, save } = useCopies(source, others, opening);
   const firstPaint = useDeferredValue(!copies, true);
   if (!copies) return <Spinner />;
 
@@ -50,7 +54,8 @@ export function CopyForm({ source, others }) {
             key={copy.id}
             copy={copy}
             named={Boolean(source.period)}
-            mend={mends[copy.id]}
+            today={today}
+            mend={draft.form.mends[copy.id]}
             onMend={mend}
           />
         ))}
@@ -61,6 +66,8 @@ export function CopyForm({ source, others }) {
     <>
       <Page>
         <Source source={source} />
+        <RestoredDraftNotice draft={draft} />
+        <DatesNotice copies={copies} today={today} onMend={mend} />
         {Object.entries(groups)
           .filter(([, rows]) => rows.length > 0)
           .map(([name, rows]) => (
@@ -71,6 +78,7 @@ export function CopyForm({ source, others }) {
           ))}
       </Page>
       <Footer>
+        <StorageNotice draft={draft} />
         <Count ticked={ticked} fitting={fitting} misfits={misfits} />
         <Button
           label={t('reuse.copy.confirm')}
@@ -100,6 +108,23 @@ function Source({ source: { classroom, period, assessments } }) {
         <Text kind="small">{t('reuse.copy.noGrades')}</Text>
       </Row>
     </RowCard>
+  );
+}
+
+// Parallel classes meet on different days. Once shown it stays, since the classes below would move under her thumb.
+function DatesNotice({ copies, today, onMend }) {
+  const { t } = useTexts();
+  const moves = copies.map((copy) => [copy.id, betterDayFor(copy, today)]).filter(([, date]) => date);
+  const [shown] = useState(moves.length > 1);
+  if (!shown) return null;
+  const moveAll = () => moves.forEach(([id, date]) => onMend(id, { date }));
+  return (
+    <Notice
+      tone={moves.length > 0 ? 'waiting' : 'good'}
+      icon="calendar-arrow-right"
+      text={t('reuse.copy.offDays', { count: moves.length })}
+      actions={[{ label: t('reuse.copy.moveAll'), disabled: moves.length === 0, onPress: moveAll }]}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 // One copy under its class: what it will be, and the ways to mend it or leave it out.
-import { nearestLessonDay, periodById, slotsOn } from '@caderneta/core';
+import { periodById, slotsOn } from '@caderneta/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDevice } from '../deviceParts.js';
@@ -11,6 +11,7 @@ import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
+import { betterDayFor } from './copies.js';
 import { CopyFields } from './CopyFields.jsx';
 
 const ICONS = {
@@ -29,7 +30,7 @@ export const factsText = (texts, classroom, { date, periodId, instrument, weight
   );
 
 /** `copy` is from planCopies. `named` shows its title, which a plan's several copies need. */
-export function CopyLine({ copy, named, mend, onMend }) {
+export function CopyLine({ copy, today, named, mend, onMend }) {
   const texts = useTexts();
   const { t, format } = texts;
   const { newId } = useDevice();
@@ -38,7 +39,7 @@ export function CopyLine({ copy, named, mend, onMend }) {
   const skipped = state === 'skipped';
   const change = (fields) => onMend(copy.id, fields);
   const noLesson = !skipped && slotsOn(target, data.date).length === 0;
-  const better = (noLesson || (!skipped && problems.date)) && nearestLessonDay(target, data.date);
+  const better = betterDayFor(copy, today);
 
   const actions = [
     better && {

@@ -1,7 +1,7 @@
-// The copies of some assessments for other classes: what each would be, what stops it, and saving them all.
-import { areTwins, copyOf, copyProblems, parseWeight } from '@caderneta/core';
+// The copies of some assessments for other classes: what each would be, what stops it, and their records.
+import { areTwins, copyOf, copyProblems, nearestLessonDay, parseWeight, slotsOn } from '@caderneta/core';
 import { v5 as uuidV5 } from 'uuid';
-import { anySetAside, saveEdits } from '../db/edits.js';
+import { readDraft } from '../db/drafts.js';
 import { readEntries } from '../db/records.js';
 import { CLASS, rowsOfClass } from '../db/reference.js';
 
@@ -9,6 +9,11 @@ const COPY_NAMESPACE = 'b3a7e0d4-51c9-4f6a-8d12-7c40e95f2a68';
 
 // Derived, so that a renamed copy is still recognised, and two phones that both copy make one record.
 const copyIdOf = (assessment, target) => uuidV5(JSON.stringify([assessment.id, target.id]), COPY_NAMESPACE);
+
+export const copyDraftName = (classId, { assessmentId, periodId }) =>
+  assessmentId ? { classId, form: 'copy', key: assessmentId } : { classId, form: 'copyPlan', key: periodId };
+
+export const readCopyOpening = async (store, name) => ({ name, restored: await readDraft(store, name) });
 
 const SLOTS_BY_SCHOOL_DAY = `json((SELECT json_group_object(data ->> 'date', slots) FROM calendar_days
   WHERE teacher_id = $teacher AND class_id = class.id AND data ->> 'isSchoolDay'))`;
@@ -83,14 +88,17 @@ function stateOf(problems, skipped) {
 
 export const targetsOf = (copies) => [...new Set(copies.map(({ target }) => target))];
 
-/** One transaction. Resolves to false if a save that she had not seen stood in the way of a copy. */
-export async function saveCopies(store, copies) {
-  const edits = copies.map(({ target, data, basedOn }) => ({
+/** The day to offer for a copy whose date has no lesson in its class, or does not fit; else null. */
+export const betterDayFor = ({ target, data: { date }, state, problems }, today) =>
+  state !== 'skipped' && (problems.date || slotsOn(target, date).length === 0)
+    ? nearestLessonDay(target, date, today)
+    : null;
+
+export const editsOfCopies = (copies) =>
+  copies.map(({ target, data, basedOn }) => ({
     classId: target.id,
     kind: 'assessment',
     key: data.id,
     data,
     basedOn,
   }));
-  return !anySetAside(edits, await saveEdits(store, edits));
-}

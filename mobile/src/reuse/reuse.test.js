@@ -6,8 +6,11 @@ import { assessmentId, lessonRecord } from '../../../dev/sample/index.js';
 import { aprilWorld } from '../../../test/browser/support/april.js';
 import { standInPhone } from '../../../test/support/standInPhone.js';
 import { readEntries } from '../db/records.js';
-import { planCopies, readTargets, saveCopies } from './copies.js';
+import { saveEdits } from '../db/edits.js';
+import { editsOfCopies, planCopies, readTargets } from './copies.js';
 import { readSuggestions } from './suggestions.js';
+
+const saveCopies = (store, copies) => saveEdits(store, editsOfCopies(copies));
 
 const lesson = (day, content, fields) => lessonRecord({ date: `2026-04-${day}`, content, ...fields });
 

@@ -1,8 +1,8 @@
 // One lesson or assessment in the timeline: its type, date, summary and sync state.
-import { gradingProgress } from '@caderneta/core';
+import { countMarks, gradingProgress } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { lessonSummary, slotsText } from '../attendance/wording.js';
+import { presenceText, slotsText } from '../attendance/wording.js';
 import { gradingText } from '../grades/wording.js';
 import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
@@ -18,7 +18,7 @@ const WORDING = {
   lesson: (texts, students, { data, slot }) => ({
     icon: 'account-check-outline',
     type: slotsText(texts, [slot]),
-    summary: data ? lessonSummary(texts, students, data) : texts.t('outbox.deletionRejected'),
+    summary: data ? presenceText(texts, [countMarks(students, data)]) : texts.t('outbox.deletionRejected'),
     detail: data?.content,
   }),
   assessment: (texts, students, { data, results }, today) => ({
@@ -45,11 +45,13 @@ export function TimelineRow({ classroom, item, today }) {
   return (
     <TouchableRipple role="button" onPress={() => openRecord(item)} style={styles.row}>
       <>
-        <View style={layout.line}>
-          <Icon name={icon} size={18} />
-          <Text kind="label" color="navy" style={layout.fill}>
-            {dotted(type, texts.format.weekdayAndDay(item.date))}
-          </Text>
+        <View style={layout.wrap}>
+          <View style={[layout.line, layout.grow, layout.shrink]}>
+            <Icon name={icon} size={18} />
+            <Text kind="label" color="navy" style={layout.shrink}>
+              {dotted(type, texts.format.weekdayAndDay(item.date))}
+            </Text>
+          </View>
           <EntriesBadge entries={entries} />
         </View>
         <Text kind="strong">{summary}</Text>

@@ -48,17 +48,21 @@ const styles = StyleSheet.create({
   // As tall with the button as without, and with a second line of detail, so that a save moves no row.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
     minHeight: 68,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  texts: { flex: 1, gap: 2 },
+  // With large text the button drops under the words, instead of squeezing them to one a line.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 2 },
   due: {
     justifyContent: 'center',
     minHeight: sizes.target,
-    maxWidth: '56%',
+    maxWidth: '100%',
+    marginVertical: space.xs,
     marginRight: -6,
     paddingHorizontal: space.md,
     borderRadius: corners.control,

@@ -1,5 +1,6 @@
 // A day and its lessons in words.
 import { daysBetween } from '@caderneta/core';
+import { presenceText } from '../attendance/wording.js';
 import { capitalised, dotted } from '../i18n/format.js';
 
 const NEAR_DAYS = { '-1': 'yesterday', 1: 'tomorrow' };
@@ -12,19 +13,10 @@ export function dayTitle({ t, format }, date, today) {
   return near ? t(`today.title.${near}`, { day }) : capitalised(day);
 }
 
-/** 29 de 31 presentes; or, where the lessons differ, 29 e 30 de 31 presentes. */
-function presenceText({ t, format }, slots) {
-  const figure = (name) => {
-    const values = slots.map(({ counts }) => counts[name]);
-    return format.list(new Set(values).size === 1 ? [values[0]] : values);
-  };
-  return t('attendance.presentOf', { present: figure('present'), marked: figure('marked') });
-}
-
 /** What most needs saying about a visit. Of a history that has only partly arrived, nothing is said to be missed. */
 export function stateOf({ slots, unrecorded, rejected, drafted, closed, partial }, past) {
   if (rejected) return 'rejected';
-  if (drafted) return 'drafted';
+  if (drafted && !closed) return 'drafted';
   if (unrecorded.length === 0) return 'done';
   if (closed) return 'closed';
   if (past && partial) return 'open';
@@ -34,7 +26,11 @@ export function stateOf({ slots, unrecorded, rejected, drafted, closed, partial 
 
 function stateText(texts, { slots, unrecorded }, state, when) {
   const { t, format } = texts;
-  if (state === 'done') return presenceText(texts, slots);
+  if (state === 'done')
+    return presenceText(
+      texts,
+      slots.map(({ counts }) => counts),
+    );
   if (state === 'open') return when === 'now' && t('today.now');
   return t(`today.state.${state}`, { count: unrecorded.length, slots: format.list(unrecorded) });
 }

@@ -20,6 +20,9 @@ const byStudent = (texts, classroom, typed, valueOf) =>
 const assessmentFields = (texts, classroom, body) =>
   recordFields(texts, { classroom, kind: 'assessment' }, [body]);
 
+const copyFields = (texts, classroom, { mends }) =>
+  Object.values(mends).flatMap((mend) => assessmentFields(texts, classroom, mend));
+
 const FIELDS = {
   rollCall: (texts, classroom, { lessons, ...words }) => [
     ...lessonFields(texts, classroom, words),
@@ -34,6 +37,8 @@ const FIELDS = {
     ),
   newAssessment: assessmentFields,
   assessment: assessmentFields,
+  copy: copyFields,
+  copyPlan: copyFields,
   results: (texts, classroom, { cells }) =>
     byStudent(texts, classroom, cells, ({ text, exempt }) => (exempt ? texts.t('common.exempt') : text)),
   periodResults: (texts, classroom, { typed }) =>

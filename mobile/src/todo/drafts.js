@@ -59,12 +59,20 @@ const ofMonth = ({ key, dates }, row) => ({
   obstacle: dates.every((date) => periodOn(row, date)?.closed) ? 'periodClosed' : null,
 });
 
+// Copies go to other classes, so a closed period here does not stop them.
+const ofCopy = (of) => (draft, row) => {
+  const { obstacle, ...item } = of('assessments/copy')(draft, row);
+  return { ...item, obstacle: obstacle === 'periodClosed' ? null : obstacle };
+};
+
 const FORMS = {
   rollCall: ofLessons('roll-call'),
   content: ofLessons('content'),
   month: ofMonth,
   newAssessment: ofPeriod('assessments/edit'),
   assessment: ofAssessment('assessments/edit'),
+  copy: ofCopy(ofAssessment),
+  copyPlan: ofCopy(ofPeriod),
   results: ofAssessment('assessments/[assessmentId]'),
   periodResults: ofPeriod('period-results'),
 };

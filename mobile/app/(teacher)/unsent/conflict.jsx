@@ -43,7 +43,7 @@ function Details({ group }) {
     );
   return (
     <>
-      <Page>
+      <Page tabIndex={0}>
         <Notice
           icon="compare-horizontal"
           title={t('outbox.conflict.title')}

@@ -35,7 +35,7 @@ function Details({ group }) {
   const deletions = datas.filter((data) => data === null).length;
   return (
     <>
-      <Page>
+      <Page tabIndex={0}>
         {section === 'rejected' ? (
           <RejectionNotice entries={group.entries} rule={group.classroom.rule} />
         ) : (
@@ -49,7 +49,7 @@ function Details({ group }) {
         {section === 'rejected' && isLocked(group) && fields.length > 0 && (
           <Notice tone="navy" icon="lock-outline" text={t('outbox.why.closed')} />
         )}
-        {deletions > 0 && (
+        {deletions > 0 && (section !== 'rejected' || fields.length > 0) && (
           <Notice tone="navy" icon="delete-outline" text={t('outbox.deletions', { count: deletions })} />
         )}
         {fields.length > 0 && (

@@ -21,6 +21,7 @@ export const month = {
   blank_other: '{{count}} with no roll call',
   saved_one: '{{count}} lesson saved.',
   saved_other: '{{count}} lessons saved.',
+  repeat: 'Repeat the roll call of lesson {{slot}}',
   revert: 'Go back to what was saved',
   leaveBlank: 'Leave blank',
   openRollCall: 'Open the roll call',

@@ -81,6 +81,8 @@ export const today = {
       month: 'Grid of {{month}}',
       newAssessment: 'New assessment',
       assessment: 'Assessment',
+      copy: 'Copy',
+      copyPlan: 'Copy of the plan',
       results: 'Results',
       periodResults: 'Period results',
     },

@@ -21,6 +21,7 @@ export const month = {
   blank_other: '{{count}} sem chamada',
   saved_one: '{{count}} aula salva.',
   saved_other: '{{count}} aulas salvas.',
+  repeat: 'Repetir a chamada da aula {{slot}}',
   revert: 'Voltar ao que estava salvo',
   leaveBlank: 'Deixar em branco',
   openRollCall: 'Abrir a chamada',

@@ -81,6 +81,8 @@ export const today = {
       month: 'Grade de {{month}}',
       newAssessment: 'Nova avaliação',
       assessment: 'Avaliação',
+      copy: 'Cópia',
+      copyPlan: 'Cópia do plano',
       results: 'Resultados',
       periodResults: 'Resultados do período',
     },

@@ -3,8 +3,9 @@ import { assessmentsOf, periodById } from '@caderneta/core';
 import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
 import { bySchoolAndName } from '../../../../../src/classes/wording.js';
-import { useClasses, useEntries } from '../../../../../src/data/reads.js';
+import { useClasses, useEntries, useReadOnce } from '../../../../../src/data/reads.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { copyDraftName, readCopyOpening } from '../../../../../src/reuse/copies.js';
 import { CopyForm } from '../../../../../src/reuse/CopyForm.jsx';
 import { Page } from '../../../../../src/ui/Screen.jsx';
 import { EmptyState, Spinner } from '../../../../../src/ui/States.jsx';
@@ -28,14 +29,16 @@ function Chosen({ classroom, assessmentId, periodId }) {
   const { t } = useTexts();
   const classes = useClasses();
   const entries = useEntries(classroom.id, 'assessment');
-  if (!classes || !entries) return <Spinner />;
+  const name = copyDraftName(classroom.id, { assessmentId, periodId });
+  const opening = useReadOnce([name], (store) => readCopyOpening(store, name));
+  if (!classes || !entries || !opening) return <Spinner />;
 
   const all = entries.map(({ data }) => data);
   const period = assessmentId ? null : periodById(classroom, periodId);
   const assessments = period ? assessmentsOf(period.id, all) : all.filter(({ id }) => id === assessmentId);
   const others = classes.filter(({ id }) => id !== classroom.id).sort(bySchoolAndName);
   if (assessments.length > 0 && others.length > 0)
-    return <CopyForm source={{ classroom, period, assessments, all }} others={others} />;
+    return <CopyForm source={{ classroom, period, assessments, all }} others={others} opening={opening} />;
 
   const lacking = assessments.length === 0 ? 'nothing' : 'noClasses';
   return (
