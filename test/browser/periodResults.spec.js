@@ -153,6 +153,9 @@ test.describe('where nothing is computed', () => {
       await button(page, 'Enviar ao sistema escolar').click();
       await button(dialog, /Bernardo/).click();
       await dialog.getByRole('radio', { name: 'C' }).click();
+      // A message that is fading out has no steady contrast.
+      await expect(page.getByText('1 resultado salvo.')).toHaveCount(0);
+      await expectAccessible(page);
       await button(dialog, 'Fechar').click();
       await expect(dialog).toContainText('Salve o que você digitou');
       await expect(button(dialog, 'Enviar')).toBeHidden();

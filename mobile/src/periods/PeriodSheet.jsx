@@ -83,13 +83,13 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
           sheet={sheet}
           assessments={records.assessments}
           step={step}
+          student={student}
           onSave={typing && act.saveAll}
           onConfirm={act.takeStep}
           onOpen={openStudent}
           onClose={() => act.ask(null)}
         >
           <StorageNotice draft={draft} />
-          {student}
         </ReviewDialog>
       ) : (
         student

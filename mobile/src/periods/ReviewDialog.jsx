@@ -33,10 +33,20 @@ function Band({ tone, ...text }) {
 
 /**
  * `step` is complete or submit, and `assessments` are the period's entries. With `onSave` there is typing to save
- * first. A student opened from here is among its children: she comes back to the list, and iOS could not present
+ * first. The `student` opened from here is drawn inside it: she comes back to the list, and iOS could not present
  * that modal while this one was closing.
  */
-export function ReviewDialog({ sheet, assessments, step, onSave, onConfirm, onOpen, onClose, children }) {
+export function ReviewDialog({
+  sheet,
+  assessments,
+  step,
+  onSave,
+  onConfirm,
+  onOpen,
+  onClose,
+  student,
+  children,
+}) {
   const texts = useTexts();
   const { t, format } = texts;
   const today = useToday();
@@ -51,12 +61,14 @@ export function ReviewDialog({ sheet, assessments, step, onSave, onConfirm, onOp
   return (
     <Dialog
       flush
+      covered={Boolean(student)}
       title={t(`periods.${step}.question`)}
       text={t(`periods.${step}.text`, { count: edits.length, period: sheet.period.name })}
       actions={[onSave ? { label: t('common.save'), onPress: onSave } : edits.length > 0 && confirm]}
       onClose={onClose}
     >
       {children}
+      {student}
       {onSave && <Band tone="bad">{t('periods.review.saveFirst')}</Band>}
       {today < sheet.period.endDate && (
         <Band tone="navy">{t('periods.review.early', { date: format.day(sheet.period.endDate) })}</Band>

@@ -9,8 +9,19 @@ import { Text } from './Text.jsx';
 /**
  * `actions` are Button props, shown after the button that closes it. `flush` gives rows and calendars the
  * whole width. The system's own modal is used because it keeps a screen reader inside the dialog.
+ * It is `covered` while another, among its children, is open over it.
  */
-export function Dialog({ title, text, actions = [], closeLabel, flush = false, onShow, onClose, children }) {
+export function Dialog({
+  title,
+  text,
+  actions = [],
+  closeLabel,
+  flush = false,
+  covered = false,
+  onShow,
+  onClose,
+  children,
+}) {
   const { t } = useTexts();
   const buttons = actions.filter(Boolean);
   return (
@@ -19,6 +30,7 @@ export function Dialog({ title, text, actions = [], closeLabel, flush = false, o
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onShow={onShow}
       onRequestClose={onClose}
     >
@@ -68,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     backgroundColor: colors.card,
   },
-  title: { padding: space.lg, paddingBottom: space.md },
+  title: { margin: space.lg, marginBottom: space.md },
   content: { paddingHorizontal: space.lg, gap: space.md },
   lead: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   actions: { justifyContent: 'flex-end', padding: space.md },
