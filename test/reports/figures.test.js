@@ -223,6 +223,22 @@ test('the council’s sheet has the results so far, their average, attendance an
   assert.equal(rowsOf(pdf, 'Bento')[0].at(-1), '');
 });
 
+test('the last council of four periods has 45 students on one page', () => {
+  const periods = ['03-01', '03-21', '04-10', '05-01'].map((day) => ({
+    startDate: `2026-${day}`,
+    endDate: addDays(`2026-${day}`, 19),
+  }));
+  const grades = Array.from({ length: 45 }, (_, n) => 100 - n);
+  const assessments = periods.map((_, n) => ({ periodId: `p${n + 1}`, grades }));
+  const rule = { max: 100, step: 0.5, passMark: 60 };
+  for (const language of ['pt', 'en']) {
+    const { html } = classWith({ students: 45, rule, periods, assessments, lessons: 22, language }).pdf(
+      'council',
+    );
+    assert.equal(html.match(/class="sheet"/g).length, 1);
+  }
+});
+
 test('the results of a period under way are called partial, and a partial sum stays out of the average', () => {
   const assessments = [
     { periodId: 'p1', grades: [7] },

@@ -52,7 +52,7 @@ export const passMarkText = ({ t, format }, rule) =>
     : '';
 
 /** A text that needs room of its own, as also one kept from before a change of rule. */
-export const isProse = (rule, value) =>
+const isProse = (rule, value) =>
   typeof value === 'string' &&
   (rule.form === 'descriptive' || (!rule.concepts.includes(value) && value.length > LONGEST_IN_A_CELL));
 
@@ -98,7 +98,7 @@ export function resultsLegend(texts, { classroom: { rule }, cut, underWay }) {
   const { t } = texts;
   const signs = [t('reports.results.legend'), ...(isComputed(rule) ? [t('reports.results.star')] : [])];
   return [
-    rule.form !== 'descriptive' && dotted(formulaText(texts, rule), passMarkText(texts, rule)),
+    rule.form !== 'descriptive' && `${dotted(formulaText(texts, rule), passMarkText(texts, rule))}.`,
     rule.form !== 'descriptive' && signs.join(' '),
     underWay && isComputed(rule) && t('reports.results.underWay', { period: underWay.name }),
     cut && t('reports.results.cut'),

@@ -83,7 +83,7 @@ function periodSection(texts, { classroom: { rule }, today }, part) {
   ];
   return {
     title: dotted(t('students.results'), period.name),
-    columns: [{}, {}, figureColumn(undefined, 110)],
+    columns: [{}, { width: 240 }, figureColumn(undefined, 110)],
     rows: grades.length > 0 || part.value !== null ? [...grades, result] : [],
   };
 }

@@ -87,6 +87,7 @@ export const reports = {
   },
   council: {
     warnings: 'Warnings',
+    nthPeriod: 'P{{place}}',
     year: 'Year',
     yearPercent: 'Attendance in the year',
     flagged_zero: 'No student has a warning',

@@ -82,6 +82,7 @@ export const reports = {
   },
   council: {
     warnings: 'Avisos',
+    nthPeriod: '{{place}}º',
     year: 'Ano',
     yearPercent: 'Frequência no ano',
     flagged_zero: 'Nenhum aluno com aviso',

@@ -14,13 +14,17 @@ import {
 
 // With long concepts, the figures would leave too little of an upright sheet for names and warnings.
 const UPRIGHT_ROOM = 400;
+const MOST_PERIODS_NAMED = 2;
 
 export function councilPdf(texts, report, issue) {
   const { t, format } = texts;
   const { rule } = report.classroom;
   const column = (title, cellOf) => figureColumn(title, report.rows.map(cellOf));
+  const numbered = report.periods.length > MOST_PERIODS_NAMED;
   const results = report.periods.map(({ name }, place) =>
-    column(name, ({ standings }) => resultCell(texts, rule, standings[place])),
+    column(numbered ? t('reports.council.nthPeriod', { place: place + 1 }) : name, ({ standings }) =>
+      resultCell(texts, rule, standings[place]),
+    ),
   );
   if (report.withAverage) {
     results.push(column(t('reports.council.average'), ({ average }) => resultCell(texts, rule, average)));
@@ -42,10 +46,13 @@ export function councilPdf(texts, report, issue) {
     studentCells(texts, student, report, { withCivilName: false }),
   );
   const groups = [
-    { text: t('reports.results.results'), span: 2 + results.length, align: 'right' },
+    { text: t('students.byPeriod'), span: 2 + results.length, align: 'right' },
     { text: t('reports.attendance.percent'), span: attendance.length },
     '',
   ];
+  const signs = ['absent', 'justified'].map(
+    (mark) => `(${t(`attendance.letter.${mark}`)}) ${t(`attendance.mark.${mark}`)}.`,
+  );
   return reportDocument(texts, 'council', report, issue, {
     title: t('reports.types.council'),
     summary: lessonCountText(texts, report),
@@ -58,14 +65,7 @@ export function councilPdf(texts, report, issue) {
         rows: figureRows(names, [...figures, warnings]),
       },
     ],
-    legend: [
-      [
-        ...['absent', 'justified'].map(
-          (mark) => `(${t(`attendance.letter.${mark}`)}) ${t(`attendance.mark.${mark}`)}.`,
-        ),
-        shadingNote(texts, rule),
-      ].join(' '),
-      ...councilLegend(texts, report),
-    ],
+    // As one paragraph, which leaves more of the page to the students.
+    legend: [[...signs, shadingNote(texts, rule), ...councilLegend(texts, report)].join(' ')],
   });
 }
