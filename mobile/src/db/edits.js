@@ -1,7 +1,7 @@
 // The teacher's saves. Each is one transaction and gets a fresh changeId; a record has at most one edit.
 import { describeProblem, LIMITS, problem, sameJson } from '@caderneta/core';
 import { deleteDrafts } from './drafts.js';
-import { groupKeyOf, lessonIdOf } from './identity.js';
+import { groupKeyOf, lessonIdOf, nthChangeId } from './identity.js';
 import { deleteConflictCopies } from './log.js';
 import { noteResends, readUnseen, setAside, withResends } from './seen.js';
 
@@ -32,13 +32,14 @@ export const readSendable = (store) =>
   );
 
 async function putEdits(tx, edits) {
-  const rows = edits.map((edit) => {
+  const firstId = tx.newId();
+  const rows = edits.map((edit, place) => {
     const { classId, kind, key, data, basedOn } = edit;
     // No request could carry it, and every later save would wait behind it.
     if (JSON.stringify(data).length > LIMITS.dataBytes) throw new TooLargeError();
     tx.touch(kind, classId);
     const derived = { lessonId: lessonIdOf(edit), groupKey: groupKeyOf(edit) };
-    return { changeId: tx.newId(), classId, kind, key, basedOn, ...derived, data };
+    return { changeId: nthChangeId(firstId, place), classId, kind, key, basedOn, ...derived, data };
   });
   await tx.run(
     `INSERT INTO edits
