@@ -17,6 +17,10 @@ export async function up(knex) {
       table.text('teacher_id').primary();
       table.text('tag').notNullable();
       table.specificType('class_ids', 'text[]').notNullable();
+      table
+        .specificType('classrooms', 'bytea[]')
+        .notNullable()
+        .comment('Each of class_ids, as deflated JSON.');
       table.text('document').notNullable();
       table.text('school_etag');
       table.text('school_digest').notNullable();

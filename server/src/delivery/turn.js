@@ -36,9 +36,9 @@ export async function loadEvidence(turn) {
   await Promise.all(distinct(unsent, 'teacherId').map((teacherId) => loadClassrooms(turn, teacherId)));
 }
 
-async function loadClassrooms({ parts, log, references, classrooms }, teacherId) {
+async function loadClassrooms({ parts, log, queue, references, classrooms }, teacherId) {
   if (!references.has(teacherId)) references.set(teacherId, await parts.references.load(teacherId, log));
-  classrooms.set(teacherId, await references.get(teacherId).classrooms());
+  classrooms.set(teacherId, await references.get(teacherId).classrooms(distinct(queue, 'classId')));
 }
 
 /** Asks the school system for all that these changes are judged by, unless this turn already has. */

@@ -1,13 +1,9 @@
-// The server's copy of each teacher's reference document: stored in PostgreSQL, parsed in a bounded cache.
-import { classroomsOf } from '@caderneta/core';
-import { LRUCache } from 'lru-cache';
+// The server's copy of each teacher's reference document: stored in PostgreSQL, and confirmed when it is old.
 import { query } from '../database.js';
 import { REGISTER_CLASSES } from '../delivery/lease.js';
 import { digestText } from '../digest.js';
 import { NOT_ASSIGNED, SETTLE_UNCONFIRMED } from '../sync/unconfirmed.js';
-
-/** Counted in characters of JSON; a teacher with 14 classes has about half a million. */
-const CACHE_SIZE = 32_000_000;
+import { createClassrooms } from './classrooms.js';
 
 export const COPY_COLUMNS = `
   teacher_id as "teacherId", tag, class_ids as "classIds", school_etag as etag, school_digest as digest,
@@ -20,11 +16,13 @@ const READ = 'select tag, document from reference_copies where teacher_id = :tea
 // Dated from the start of the call, so that a slow, older reply cannot replace a newer one.
 const STORE = `
   with registered as (${REGISTER_CLASSES}), settled as (${SETTLE_UNCONFIRMED})
-  insert into reference_copies (teacher_id, tag, class_ids, document, school_etag, school_digest, checked_at)
-  values (:teacherId, :tag, :classIds, :json, :etag, :digest, now() - :callMs * interval '1 ms')
+  insert into reference_copies (teacher_id, tag, class_ids, classrooms, document, school_etag, school_digest,
+    checked_at)
+  values (:teacherId, :tag, :classIds, :packed, :json, :etag, :digest, now() - :callMs * interval '1 ms')
   on conflict (teacher_id) do update
-  set (tag, class_ids, document, school_etag, school_digest, checked_at) = (excluded.tag, excluded.class_ids,
-    excluded.document, excluded.school_etag, excluded.school_digest, excluded.checked_at)
+  set (tag, class_ids, classrooms, document, school_etag, school_digest, checked_at) = (excluded.tag,
+    excluded.class_ids, excluded.classrooms, excluded.document, excluded.school_etag, excluded.school_digest,
+    excluded.checked_at)
   where reference_copies.checked_at <= excluded.checked_at`;
 
 const CONFIRM = `
@@ -43,13 +41,7 @@ const CLEAR_UNUSED = `
 export const clearUnusedCopies = (db, { sessionMs }) => query(db, CLEAR_UNUSED, { sessionMs });
 
 export function createReferenceCopies({ db, school, background, timing, clock }) {
-  const parsed = new LRUCache({ maxSize: CACHE_SIZE });
-
-  function remember(tag, document, size) {
-    const classrooms = new Map(classroomsOf(document).map((classroom) => [classroom.id, classroom]));
-    parsed.set(tag, classrooms, { size });
-    return classrooms;
-  }
+  const classrooms = createClassrooms(db);
 
   async function fetchCopy(teacherId, held) {
     const startedAt = clock.elapsedMs();
@@ -66,8 +58,7 @@ export function createReferenceCopies({ db, school, background, timing, clock })
       tag: `"${digestText(json).slice(0, 22)}"`,
       classIds: document.classes.map(({ id }) => id),
     };
-    await query(db, STORE, { ...checked, ...copy, json });
-    remember(copy.tag, document, json.length);
+    await query(db, STORE, { ...checked, ...copy, json, packed: classrooms.pack(copy.tag, document) });
     return copy;
   }
 
@@ -90,13 +81,8 @@ export function createReferenceCopies({ db, school, background, timing, clock })
       /** `{ tag, document }`, with the document as JSON text. */
       read: async () => (await query(db, READ, { teacherId }))[0],
 
-      async classrooms() {
-        if (!reference.copy) return new Map();
-        const cached = parsed.get(reference.copy.tag);
-        if (cached) return cached;
-        const { tag, document } = await reference.read();
-        return remember(tag, JSON.parse(document), document.length);
-      },
+      /** Those of these classes that are hers, by id. */
+      classrooms: (classIds) => classrooms.read(reference, classIds),
     };
     return reference;
   }
