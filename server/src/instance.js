@@ -7,6 +7,7 @@ import { keepHouse } from './operations/housekeeping.js';
 import { createSchoolSystem } from './school-system/client.js';
 import { createReferenceCopies } from './school-system/referenceCopies.js';
 import { TIMING } from './settings.js';
+import { createPageReader } from './sync/pages.js';
 
 /** `exchange` carries one call to the school system: see school-system/transport.js. */
 export function createInstance({ db, exchange, logger, clock = systemClock, now = Date.now, ...options }) {
@@ -21,6 +22,7 @@ export function createInstance({ db, exchange, logger, clock = systemClock, now 
   const parts = { db, school, background, logger, timing, clock, ownLeases: new Map() };
   parts.now = () => new Date(now());
   parts.references = createReferenceCopies(parts);
+  parts.readPage = createPageReader(db);
 
   return {
     app: createApp(parts, options),

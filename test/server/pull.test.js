@@ -1,7 +1,10 @@
 // Pages of the pull, and what a sync costs in calls and statements.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import { smallWorld } from '../../dev/sample/index.js';
+import { createPageReader, LARGE_PAGES_AT_ONCE, SMALL_PAGE } from '../../server/src/sync/pages.js';
 import { changeOf, clientOf, signIn } from './support/client.js';
 import { NEVER, nthLesson, stage, statusesOf, times, until } from './support/scene.js';
 
@@ -60,6 +63,47 @@ test('a large history comes gzipped, in pages that leave nothing out', async (t)
 
   const { headers } = await ana.send('/sync/records', { body: {}, headers: { 'Accept-Encoding': 'gzip' } });
   assert.equal(headers.get('Content-Encoding'), 'gzip');
+});
+
+test('only a few large pages are in flight at once', async (t) => {
+  const records = times(SMALL_PAGE + 50, (n) => nthLesson(n, { classId: `c${1 + (n % 3)}` }));
+  const { server, school, database } = await stage(t, { world: smallWorld({ classes: 3, records }) });
+  const { token } = await signIn(server);
+  const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
+
+  await t.test('a reply that has left, or whose phone has gone, frees its place', async () => {
+    for (let round = 0; round <= LARGE_PAGES_AT_ONCE; round += 1) {
+      assert.equal((await clientOf(server.url, token).sync()).pulled.length, records.length);
+      const held = school.hold({ call: 'changes' });
+      const cut = request(`${server.url}/sync/records`, { method: 'POST', headers }).end('{"refresh":true}');
+      await held.reached;
+      await once(cut.destroy(), 'error');
+      held.release();
+    }
+  });
+
+  await t.test('meanwhile others get small pages, each class from its start', async () => {
+    const heads = await database.query('select id, position from classes');
+    const behind = heads.map((head) => ({ head, since: 0 }));
+    const [readPage, replies] = [createPageReader(server.db), []];
+    const read = () => readPage(behind, (reply) => replies.push(reply));
+    await Promise.all(times(LARGE_PAGES_AT_ONCE, read));
+    const small = await read();
+    replies[0]();
+    const large = await read();
+    assert.equal(large.length, records.length);
+    assert.deepEqual(small, large.slice(0, SMALL_PAGE));
+  });
+});
+
+test('an instance that did not fetch her classes judges by the stored ones', async (t) => {
+  const stack = await stage(t, { world: smallWorld({ classes: 3 }) });
+  stack.school.updateRows('periods', { classId: 'c2' }, { closed: true });
+  const { token, refresh } = await signIn(stack.server);
+  await refresh();
+  const changes = ['c3', 'c2'].map((classId) => changeOf(nthLesson(0, { classId })));
+  const reply = await clientOf((await stack.addServer()).url, token).sync(changes);
+  assert.deepEqual(statusesOf(reply), ['ok', 'periodClosed']);
 });
 
 test('a reset leaves out nothing, not even a record in the answers', async (t) => {

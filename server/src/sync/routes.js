@@ -1,4 +1,5 @@
 // The two sync routes.
+import { finished } from 'node:stream';
 import { LIMITS, syncRequestSchema } from '@caderneta/core';
 import { Router } from 'express';
 import { startDeadline } from '../deadline.js';
@@ -19,9 +20,9 @@ export function syncRoutes(parts, guards) {
   }
 
   // The wait behind other requests counts. Half is always left, or a slow upload would only ever be `queued`.
-  function callOf({ session, log, sinceArrival }) {
+  function callOf({ session, log, sinceArrival, res }) {
     const deadline = startDeadline(clock, Math.max(sinceArrival.leftMs(), timing.deadlineMs / 2));
-    return { session, log, deadline };
+    return { session, log, deadline, onReplied: (listener) => finished(res, listener) };
   }
 
   return Router()

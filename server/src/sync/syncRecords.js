@@ -18,7 +18,12 @@ export async function syncRecords(parts, call, { changes: sent, cursors, refresh
   const ended = await deliverInTime(parts, call, { reference, changeIds, refresh });
   const { verdicts, heads } = await readOutcome(parts.db, reference, changeIds);
   const { answers, answered } = answer(items, verdicts);
-  const { classes, stalled } = await pull(parts.db, { heads, cursors, answered });
+  const { classes, stalled } = await pull(parts.readPage, {
+    heads,
+    cursors,
+    answered,
+    onReplied: call.onReplied,
+  });
 
   // The import has failed. "More" with nothing in it would only make the phone ask again at once, for ever.
   if (stalled && ended && answers.length === 0) throw new SchoolOutageError('no copy of these records yet');
