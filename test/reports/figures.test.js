@@ -232,10 +232,10 @@ test('the last council of four periods has 45 students on one page', () => {
   const assessments = periods.map((_, n) => ({ periodId: `p${n + 1}`, grades }));
   const rule = { max: 100, step: 0.5, passMark: 60 };
   for (const language of ['pt', 'en']) {
-    const { html } = classWith({ students: 45, rule, periods, assessments, lessons: 22, language }).pdf(
-      'council',
-    );
-    assert.equal(html.match(/class="sheet"/g).length, 1);
+    const group = classWith({ students: 45, rule, periods, assessments, lessons: 22, language });
+    const pdf = group.pdf('council', periodSpan(group.classroom.periods[3]));
+    assert.deepEqual(rowsIn(pdf).at(-1).slice(2, 7), Array(5).fill(language === 'pt' ? '56,0' : '56.0'));
+    assert.equal(pdf.html.match(/class="sheet"/g).length, 1);
   }
 });
 
@@ -247,8 +247,8 @@ test('the results of a period under way are called partial, and a partial sum st
   const group = classWith({ students, rule: { formula: 'sum' }, periods: TWO_PERIODS, assessments });
   const [ended, current] = group.classroom.periods.map(periodSpan);
   for (const type of ['achievement', 'council']) {
-    assert.doesNotMatch(group.pdf(type, ended).html, /em andamento/);
-    assert.match(group.pdf(type, current).html, /2º trimestre em andamento/);
+    assert.doesNotMatch(group.pdf(type, ended).html, /parciais/);
+    assert.match(group.pdf(type, current).html, /2º\strimestre:\shá\sresultados\sainda\sparciais/);
   }
   assert.deepEqual(rowsOf(group.pdf('council', current), 'Alice')[0].slice(2, 5), ['7,0', '2,0', '7,0']);
 });

@@ -81,7 +81,7 @@ export const reports = {
     passMark: 'Pass mark: {{value}}',
     spread: 'Students by result',
     band: 'From {{value}}',
-    underWay: '{{period}} is under way: its results are partial.',
+    underWay: '{{period}}: some results are still partial.',
     cut: 'Only the assessments on these dates are listed. The result is that of the whole period.',
     legend: '(Ex.) Exempt. (—) No result.',
   },

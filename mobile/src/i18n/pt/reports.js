@@ -76,7 +76,7 @@ export const reports = {
     passMark: 'Média para aprovação: {{value}}',
     spread: 'Alunos por resultado',
     band: 'A partir de {{value}}',
-    underWay: '{{period}} em andamento: os resultados são parciais.',
+    underWay: '{{period}}: há resultados ainda parciais.',
     cut: 'Só as avaliações destas datas são listadas. O resultado é o do período inteiro.',
     legend: '(Disp.) Dispensado. (—) Sem resultado.',
   },
