@@ -14,6 +14,7 @@ import {
   saveAndQueue,
   scenario,
   settle,
+  syncUntil,
   syncUntilShown,
   until,
 } from './scene.js';
@@ -78,6 +79,15 @@ scenario('killed between pages', crowded, async ({ school, newPhone }) => {
   assert.equal(phone.engine.getState().ready, true);
   assert.equal((await readClasses(phone.store))[0].partial, false);
   await assertHasAll(phone, school, 'c1');
+});
+
+scenario('screens hear when a class arrives in one page', { world: { lessons: 2 } }, async (scene) => {
+  const phone = await scene.newPhone('carla');
+  const reads = [];
+  phone.store.subscribe(({ topics }) => topics.includes('reference') && reads.push(readClasses(phone.store)));
+  scene.school.assign('t3', 'c1');
+  await syncUntil(phone, async () => (await readClasses(phone.store))[0]?.partial === false);
+  assert.equal((await reads.at(-1))[0].partial, false);
 });
 
 const year = { world: { classes: 14, students: 35, lessons: 93, assessments: 9 } };

@@ -31,7 +31,8 @@ export async function applyPages(tx, pages, asked) {
     const wasPartial = asked.get(classId)?.more ?? false;
     await putRecords(tx, classId, records);
     if (!more && (reset || wasPartial)) await dropUnconfirmed(tx, classId);
-    if (Boolean(more) !== wasPartial) tx.touch('reference', classId);
+    // Screens also show a class with no cursor as partial, and must hear when it arrives whole.
+    if (!asked.has(classId) || Boolean(more) !== wasPartial) tx.touch('reference', classId);
   }
   await putCursors(tx, pages);
 }
