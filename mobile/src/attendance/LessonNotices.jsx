@@ -35,7 +35,7 @@ export function LessonNotices({ classroom, opening, draft, problem, entries, onM
           actions={[{ label: t('outbox.review'), onPress: () => router.replace(draftLink(opening.name)) }]}
         />
       )}
-      {!problem && opening.leftBehind?.here && (
+      {!problem && opening.leftBehind && (
         <LeftBehindNotice {...opening.leftBehind} disabled={edited} onChoose={onChoose} />
       )}
       {!problem && (!opening.carried || opening.outdated) && (
@@ -59,7 +59,9 @@ function LeftBehindNotice({ date, name, here, disabled, onChoose }) {
       tone="navy"
       icon="file-restore-outline"
       text={t('attendance.leftBehind', { date: format.day(date) })}
-      actions={[{ label: t('attendance.bring', { date: format.day(here.date) }), disabled, onPress: bring }]}
+      actions={[
+        here && { label: t('attendance.bring', { date: format.day(here.date) }), disabled, onPress: bring },
+      ]}
     />
   );
 }

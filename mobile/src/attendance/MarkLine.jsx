@@ -27,6 +27,7 @@ export const MarkLine = memo(function MarkLine({
       student={student}
       caption={dotted(split || (!mark && t('attendance.notMarked')), note)}
       captionColor={mark ? 'quiet' : 'waiting'}
+      wide
       hint={t('attendance.openStudent')}
       onPress={() => onOpen(student)}
     >

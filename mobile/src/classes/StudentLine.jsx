@@ -1,6 +1,6 @@
 // One student in a list: roll number, name, and a control or a figure at the end.
 import { displayName } from '@caderneta/core';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, sizes, space } from '../theme.js';
 import { Text } from '../ui/Text.jsx';
@@ -8,7 +8,8 @@ import { enrolmentText } from './wording.js';
 
 /**
  * `caption` goes under the name, cut at three lines unless it must be `whole`, as numbers and errors must. With
- * `onPress`, the name is a button, and `hint` says what it opens.
+ * `onPress`, the name is a button, and `hint` says what it opens. A `wide` control drops under the name where
+ * large text would otherwise break its words.
  */
 export function StudentLine({
   student,
@@ -16,6 +17,7 @@ export function StudentLine({
   captionColor,
   whole = false,
   greyed = false,
+  wide = false,
   hint,
   onPress,
   children,
@@ -31,12 +33,17 @@ export function StudentLine({
     </>
   );
   return (
-    <View style={[styles.line, greyed && styles.greyed]}>
+    <View style={[styles.line, wide && styles.wrapping, greyed && styles.greyed]}>
       <Text kind="small" maxFontSizeMultiplier={1.2} style={styles.number}>
         {student.rollNumber}
       </Text>
       {onPress ? (
-        <Pressable role="button" accessibilityHint={hint} onPress={onPress} style={nameStyle}>
+        <Pressable
+          role="button"
+          accessibilityHint={hint}
+          onPress={onPress}
+          style={wide ? roomyNameStyle : nameStyle}
+        >
           {names}
         </Pressable>
       ) : (
@@ -60,12 +67,15 @@ export function NotEnrolledLine({ student, date, caption }) {
 }
 
 const nameStyle = ({ pressed }) => [styles.names, pressed && styles.pressed];
+const roomyNameStyle = (state) => [nameStyle(state), styles.roomy];
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs, paddingRight: 6 },
   greyed: { backgroundColor: colors.page },
   number: { width: 36, paddingRight: space.sm, textAlign: 'right' },
   names: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingRight: space.xs },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  roomy: { minWidth: 90 * Math.min(PixelRatio.getFontScale(), 2) },
   pressed: { opacity: 0.6 },
   reason: { maxWidth: '48%', paddingRight: space.sm, textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 export const reuse = {
   content: {
     open: 'Reuse',
-    title: 'Reuse a content',
+    title: 'Reuse content',
     last: 'Last lesson',
     none: "No content is written yet in this class's earlier lessons, nor in parallel classes.",
     replaced: 'Content replaced.',
