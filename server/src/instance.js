@@ -2,6 +2,7 @@
 import { createApp } from './app.js';
 import { createBackground } from './background.js';
 import { systemClock } from './clock.js';
+import { createImportLine } from './delivery/import.js';
 import { startWorker } from './delivery/worker.js';
 import { keepHouse } from './operations/housekeeping.js';
 import { createSchoolSystem } from './school-system/client.js';
@@ -22,6 +23,7 @@ export function createInstance({ db, exchange, logger, clock = systemClock, now 
   const parts = { db, school, background, logger, timing, clock, ownLeases: new Map() };
   parts.now = () => new Date(now());
   parts.references = createReferenceCopies(parts);
+  parts.importLine = createImportLine();
   parts.readPage = createPageReader(db);
 
   return {

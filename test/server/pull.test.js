@@ -4,9 +4,10 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import { smallWorld } from '../../dev/sample/index.js';
+import { FIRST_IMPORTS_AT_ONCE } from '../../server/src/delivery/import.js';
 import { createPageReader, LARGE_PAGES_AT_ONCE, SMALL_PAGE } from '../../server/src/sync/pages.js';
 import { changeOf, clientOf, signIn } from './support/client.js';
-import { NEVER, nthLesson, stage, statusesOf, times, until } from './support/scene.js';
+import { callsTo, NEVER, nthLesson, stage, statusesOf, times, until } from './support/scene.js';
 
 test('what a sync costs, with 14 classes', async (t) => {
   const world = smallWorld({ classes: 14, lessons: 2 });
@@ -136,6 +137,31 @@ test('a first pull says more until the import has finished', async (t) => {
   secondPage.release();
   await until(async () => replies.push(await ana.sync()) && !replies.at(-1).classes[0].more);
   assert.equal(replies.flatMap(({ pulled }) => pulled).length, 5);
+});
+
+test('first imports wait in line, and go on without their requests', async (t) => {
+  const world = smallWorld({ classes: FIRST_IMPORTS_AT_ONCE + 2, lessons: 1 });
+  world.teachers = world.classes.map(({ id }) => ({
+    ...world.teachers[0],
+    id,
+    username: id,
+    classIds: [id],
+  }));
+  const stack = await stage(t, { world });
+  const clients = await Promise.all(world.teachers.map(({ username }) => signIn(stack.server, username)));
+  await Promise.all(clients.map(({ send }) => send('/sync/reference')));
+  const { url } = await stack.addServer({ timing: { deadlineMs: 100, callTimeoutMs: NEVER } });
+  const classesWhere = async (condition) =>
+    (await stack.database.query(`select from classes where ${condition}`)).length;
+
+  const held = stack.school.hold({ call: 'changes', times: Infinity });
+  await Promise.all(clients.map(({ token }) => clientOf(url, token).sync()));
+  await until(async () => (await classesWhere('lease_holder is null')) === 0);
+  await until(() => callsTo(stack, 'changes').length >= FIRST_IMPORTS_AT_ONCE);
+  assert.equal(callsTo(stack, 'changes').length, FIRST_IMPORTS_AT_ONCE);
+
+  held.release();
+  await until(async () => (await classesWhere('imported_at is null')) === 0);
 });
 
 test('with no copy, an outage is an error and never an empty class', async (t) => {

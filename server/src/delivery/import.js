@@ -1,4 +1,5 @@
 // Brings the edits made in the school office into the server's copy, page by page.
+import pLimit from 'p-limit';
 import { query } from '../database.js';
 import { SchoolOutageError } from '../errors.js';
 import { logFailure } from '../logger.js';
@@ -15,14 +16,34 @@ const KNOWN = `
   select class_id, kind, key, true, null from changes
   where class_id = any(:classIds) and status = 'queued' and expected_version is not null`;
 
+/** A class's first import brings its whole history. Fifty teachers' at once would not fit in memory. */
+export const FIRST_IMPORTS_AT_ONCE = 3;
+
+export const createImportLine = () => pLimit(FIRST_IMPORTS_AT_ONCE);
+
+const isNew = ({ complete, importCursor }) => !complete && importCursor === null;
+
+function inLine(turn, work) {
+  const { importLine } = turn.parts;
+  const waits = importLine.activeCount + importLine.pendingCount >= FIRST_IMPORTS_AT_ONCE;
+  return importLine(async () => {
+    // The wait may have outlasted the lease, and a history must not be fetched only to be thrown away.
+    if (waits) await commit(turn, { more: true });
+    await work();
+  });
+}
+
 /**
  * Notes in `turn.imports` how it went. A failure does not stop delivery: the version sent with each write
  * still protects an office edit that we have not seen.
  */
 export async function importOfficeEdits(turn, classes) {
   let readers = classes.map(({ id, importCursor, takenAt }) => ({ id, cursor: importCursor, takenAt }));
-  try {
+  async function importPages() {
     while (readers.length > 0) readers = await importPage(turn, readers);
+  }
+  try {
+    await (classes.some(isNew) ? inLine(turn, importPages) : importPages());
   } catch (error) {
     if (endsTheTurn(error)) throw error;
     logFailure(turn.log, error);

@@ -58,8 +58,9 @@ export function createReferenceCopies({ db, school, background, timing, clock })
       tag: `"${digestText(json).slice(0, 22)}"`,
       classIds: document.classes.map(({ id }) => id),
     };
-    await query(db, STORE, { ...checked, ...copy, json, packed: classrooms.pack(copy.tag, document) });
-    return copy;
+    const packed = classrooms.pack(copy.tag, document);
+    // Not awaited, which would keep the parsed document in memory while the statement waits for a connection.
+    return query(db, STORE, { ...checked, ...copy, json, packed }).then(() => copy);
   }
 
   /** One teacher's reference for the span of a request or a delivery. `copy` is null until there is one. */
