@@ -1,6 +1,7 @@
 // The rule's concepts: one tap each where they fit on a line, and the platform's picker where they do not.
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DASH } from '../i18n/format.js';
+import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Select } from '../ui/Select.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -23,7 +24,10 @@ export function useConceptPlace({ concepts }) {
 
 /** `value` is a concept, or '' for none. A tap on the chosen one clears it. */
 export function ConceptPicker({ rule, label, value, onChange }) {
-  if (useConceptPlace(rule) === 'list') {
+  const { t } = useTexts();
+  const place = useConceptPlace(rule);
+  if (rule.concepts.length === 0) return <Text kind="small">{t('grades.noConcepts')}</Text>;
+  if (place === 'list') {
     // A stored concept that the rule has since lost stays an option, or the picker would swap it for another.
     const options = [...new Set(['', ...rule.concepts, value])].map((each) => ({
       value: each,

@@ -25,9 +25,10 @@ export function WarningLines({ rule, warnings, short = false }) {
         <Icon name={icon} color={tone} size={16} />
         <Text kind={short ? 'small' : 'label'} color={short ? 'quiet' : tone} style={layout.fill}>
           {warningText(texts, rule, short ? shortened(warning) : warning, { short })}
+          {figure && ':\u00a0'}
           {figure && (
             <Text kind="label" color={tone}>
-              {`:\u00a0${figure}`}
+              {figure}
             </Text>
           )}
         </Text>

@@ -49,6 +49,7 @@ export const grades = {
     descriptive_one: '{{graded}} of {{count}} text written',
     descriptive_other: '{{graded}} of {{count}} texts written',
   },
+  noConcepts: 'Rule has no concepts',
   noStudents: 'This class has no students yet.',
   misfit: '{{value}} does not fit the current rule. {{why}}',
   rejected: 'Rejected',

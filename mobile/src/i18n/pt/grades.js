@@ -49,6 +49,7 @@ export const grades = {
     descriptive_one: '{{graded}} de {{count}} parecer escrito',
     descriptive_other: '{{graded}} de {{count}} pareceres escritos',
   },
+  noConcepts: 'Regra sem conceitos',
   noStudents: 'Esta turma ainda não tem alunos.',
   misfit: '{{value}} não cabe na regra atual. {{why}}',
   rejected: 'Recusado',
