@@ -14,7 +14,6 @@ import {
   saveAndQueue,
   scenario,
   settle,
-  syncUntil,
   syncUntilShown,
   until,
 } from './scene.js';
@@ -82,11 +81,18 @@ scenario('killed between pages', crowded, async ({ school, newPhone }) => {
 });
 
 scenario('screens hear when a class arrives in one page', { world: { lessons: 2 } }, async (scene) => {
-  const phone = await scene.newPhone('carla');
+  const phone = await scene.newPhone(null);
+  const [reference, records] = ['/sync/reference', '/sync/records'].map((path) =>
+    phone.network.holdAnswer({ path }),
+  );
+  const signingIn = phone.signIn();
+  await Promise.all([reference.reached, records.reached]);
   const reads = [];
   phone.store.subscribe(({ topics }) => topics.includes('reference') && reads.push(readClasses(phone.store)));
-  scene.school.assign('t3', 'c1');
-  await syncUntil(phone, async () => (await readClasses(phone.store))[0]?.partial === false);
+  reference.release();
+  await until(() => reads.length > 0);
+  records.release();
+  await signingIn;
   assert.equal((await reads.at(-1))[0].partial, false);
 });
 

@@ -61,14 +61,15 @@ async function fromDrafts(scene, asked) {
   const move = await fromMove(scene, form, apart?.body.movedFrom?.key);
   if (move) return move;
 
-  const [{ key }, ...merged] = drafts;
+  const [{ key, body }, ...merged] = drafts;
   const restored = refitted(
-    drafts.map(({ body }) => body),
+    drafts.map((draft) => draft.body),
     form,
   );
   const rests = drafts.flatMap((draft) => leftOut(draft.body, slotsOfForm(form), draft.key === from) ?? []);
   for (const rest of rests) await writeDraft(store, nameOf(), rest);
-  if (rests.length + merged.length > 0) await writeDraft(store, nameOf(key), restored);
+  const widened = restored.lessons.filter(({ saved }) => !saved).length > body.lessons.length;
+  if (widened || rests.length + merged.length > 0) await writeDraft(store, nameOf(key), restored);
   for (const draft of merged) await dropDraft(store, draft);
   return { key, saved: form, restored };
 }

@@ -49,11 +49,12 @@ test('a draft follows her into a wider choice of slots, but not into another slo
   const { open, leaveDraft } = await start(t);
   await leaveDraft(2);
   assert.deepEqual(slotsOfForm((await open()).restored), [2]);
+  assert.equal((await open(1)).restored, null);
   assert.deepEqual(
     (await open(1, 2)).restored.lessons.map(({ marks }) => marks.s2),
     ['absent', 'absent'],
   );
-  assert.equal((await open(1)).restored, null);
+  assert.deepEqual(slotsOfForm((await open()).restored), [1, 2]);
 });
 
 test('a restored draft does not overwrite a lesson that arrived after it began', async (t) => {

@@ -43,8 +43,9 @@ export function leftOut(draft, slots, byHand) {
   const lessons = draft.lessons.filter((lesson) => {
     if (slots.includes(lesson.slot)) return false;
     const [typed, saved] = [narrowed(draft, [lesson]), lesson.saved].map(wordsOf);
-    if (sameJson([typed, lesson.marks], [saved, lesson.saved?.marks])) return false;
-    return !byHand || !sameJson([typed.notes, lesson.marks], [saved.notes, kept.marks]);
+    const marked = !sameJson(lesson.marks, lesson.saved?.marks);
+    if (!byHand) return marked || !sameJson(typed, saved);
+    return (marked && !sameJson(lesson.marks, kept.marks)) || !sameJson(typed.notes, saved.notes);
   });
   return lessons.length > 0 ? narrowed(draft, lessons) : null;
 }
