@@ -1,6 +1,5 @@
 // Expo's Metro with Sentry's debug ids. It also checks the server's address, so that a wrong one stops the
 // build and not a teacher's sign-in.
-/* global __dirname */
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 const address = process.env.EXPO_PUBLIC_SERVER_URL ?? '';

@@ -7,6 +7,7 @@ import { useWithDeleted } from '../../../../src/data/reads.js';
 import { useToday } from '../../../../src/data/useClock.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
 import { openClass } from '../../../../src/links.js';
+import { AttentionNotice } from '../../../../src/outbox/AttentionNotice.jsx';
 import { SyncNotice } from '../../../../src/outbox/SyncNotice.jsx';
 import { timelineOf } from '../../../../src/timeline/items.js';
 import { TimelineRow } from '../../../../src/timeline/TimelineRow.jsx';
@@ -39,6 +40,7 @@ function History({ classroom }) {
       header={
         <>
           <SyncNotice />
+          <AttentionNotice classId={classroom.id} />
           {classroom.periods.length > 0 && (
             <PeriodTabs
               classroom={classroom}
