@@ -1,32 +1,19 @@
 // The server under load while it is killed, cut from its database or left waiting by the school system.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { smallWorld } from '../../dev/sample/index.js';
 import { changeOf, clientOf, send, signIn } from './support/client.js';
 import { settingsOf, startProcess } from './support/process.js';
 import {
   callsTo,
   NEVER,
   nthLesson,
+  staffedWorld,
   stage,
   statusesOf,
   times,
   until,
   untilQueueIsEmpty,
 } from './support/scene.js';
-
-/** Teacher `prof<n>` has class `c<n + 1>` to herself. */
-function staffedWorld(count, options) {
-  const world = smallWorld({ classes: count, ...options });
-  const [model] = world.teachers;
-  world.teachers = times(count, (n) => ({
-    ...model,
-    id: `t${n}`,
-    username: `prof${n}`,
-    classIds: [`c${n + 1}`],
-  }));
-  return world;
-}
 
 /** A phone that corrects one lesson over and over, and sends each change until it is answered. */
 function keepSyncing(token, classId, target) {

@@ -1,7 +1,7 @@
 // The stage for a server test, and ways to wait for what happens behind a request.
 import { addDays, localDate } from '@caderneta/core';
 import pino from 'pino';
-import { lessonRecord } from '../../../dev/sample/index.js';
+import { lessonRecord, smallWorld } from '../../../dev/sample/index.js';
 import { startStack } from '../../support/stack.js';
 import { until } from '../../sync/scene.js';
 
@@ -38,3 +38,16 @@ export function recordLogs() {
 }
 
 export const times = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+/** Teacher `prof<n>` has class `c<n + 1>` to herself. */
+export function staffedWorld(count, options) {
+  const world = smallWorld({ classes: count, ...options });
+  const [model] = world.teachers;
+  world.teachers = times(count, (n) => ({
+    ...model,
+    id: `t${n}`,
+    username: `prof${n}`,
+    classIds: [`c${n + 1}`],
+  }));
+  return world;
+}
