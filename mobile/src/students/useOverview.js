@@ -5,7 +5,9 @@ import { useRead } from '../data/reads.js';
 import { useToday } from '../data/useClock.js';
 import { readOverviewRecords } from './records.js';
 
-function overviewOf(context) {
+// It finds the period itself. Given the hook's own, React Compiler would work all this out again at every redraw.
+function overviewOf(records, classroom, today) {
+  const context = { ...records, classroom, period: currentPeriod(classroom, today), today };
   return {
     ...periodFiguresOf(context),
     lessons: context.lessons,
@@ -26,5 +28,5 @@ export function useOverview(classroom) {
   // Also when the records are at hand, the screen's buttons are drawn before any sum is done.
   const records = useDeferredValue(latest, null);
   const ready = period && !partial && records?.periodId === periodId;
-  return { period, overview: ready ? overviewOf({ ...records, classroom, period, today }) : null };
+  return { period, overview: ready ? overviewOf(records, classroom, today) : null };
 }
