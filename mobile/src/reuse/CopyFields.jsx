@@ -57,7 +57,8 @@ export function CopyFields({ copy: { target, data, problems }, all, mend, onChan
           value={mend?.weight ?? (data.weight === null ? '' : format.number(data.weight))}
           error={errorOf('weight')}
           inputMode="decimal"
-          selectTextOnFocus
+          // Only the weight that came with the copy: a browser selects late, and could take her first digits.
+          selectTextOnFocus={data.weight !== null && mend?.weight === undefined}
           onChangeText={(weight) => onChange({ weight })}
         />
       )}
