@@ -73,7 +73,12 @@ export function AssessmentFields({ classroom, form, problems, readOnly, onChange
           </Labelled>
         )}
         {rule.weighted && (
-          <TextField {...field('weight')} inputMode="decimal" selectTextOnFocus style={styles.weight} />
+          <TextField
+            {...field('weight')}
+            inputMode="decimal"
+            selectTextOnFocus={field('weight').value !== ''}
+            style={styles.weight}
+          />
         )}
       </View>
       <TextField {...field('description')} {...limited(form.description, LIMITS.textLength)} multiline />
