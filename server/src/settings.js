@@ -4,7 +4,7 @@ import { SettingsError } from './errors.js';
 
 export const TIMING = {
   /** From a sync's arrival until it stops waiting for the school system. It leaves time to answer within 4 s. */
-  deadlineMs: 3_500,
+  deadlineMs: 3_000,
   /** One call to the school system, its wait for a free slot included. */
   callTimeoutMs: 10_000,
   /** Must outlast one call, or a second instance would deliver beside the first. */
