@@ -1,7 +1,8 @@
 // The frame of every screen under a class: it loads the class, and says so when it is no longer hers.
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useClassroom } from '../data/reads.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { useParams } from '../links.js';
 import { SyncNowButton } from '../outbox/SyncNowButton.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Page, Screen } from '../ui/Screen.jsx';
@@ -9,7 +10,7 @@ import { EmptyState, Spinner } from '../ui/States.jsx';
 import { classTitle } from './wording.js';
 
 /** The class in the route: undefined while it loads, null when it is not assigned. */
-export const useRouteClassroom = () => useClassroom(useLocalSearchParams().classId);
+export const useRouteClassroom = () => useClassroom(useParams().classId);
 
 /**
  * Its children show once `classroom` is there. A screen of totals sets `needsHistory`: over a history that

@@ -1,8 +1,7 @@
 // The frame of a screen about one unsent record or conflict, which a sync may settle while she looks at it.
-import { useLocalSearchParams } from 'expo-router';
 import { classTitle } from '../classes/wording.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
+import { goBack, useParams } from '../links.js';
 import { Button } from '../ui/Button.jsx';
 import { Page, Screen } from '../ui/Screen.jsx';
 import { EmptyState, Spinner } from '../ui/States.jsx';
@@ -11,7 +10,7 @@ import { recordTitle } from './wording.js';
 /** Finds the route's `id` among `groups`, and gives that group to `Details`. */
 export function GroupScreen({ groups, Details }) {
   const texts = useTexts();
-  const { id } = useLocalSearchParams();
+  const { id } = useParams();
   const group = groups?.find((each) => each.id === id);
   return (
     <Screen

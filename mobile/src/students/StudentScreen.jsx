@@ -1,12 +1,12 @@
 // The frame of a student's pages: it reads the student's year, and says so when the class no longer lists them.
 import { displayName, KINDS, studentById } from '@caderneta/core';
-import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../classes/ClassScreen.jsx';
 import { classTitle } from '../classes/wording.js';
 import { useRead } from '../data/reads.js';
 import { useToday } from '../data/useClock.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { useParams } from '../links.js';
 import { Page } from '../ui/Screen.jsx';
 import { EmptyState, Spinner } from '../ui/States.jsx';
 import { profileOf } from './profile.js';
@@ -16,7 +16,7 @@ import { readStudentRecords } from './records.js';
 export function StudentScreen({ title, Content }) {
   const { t } = useTexts();
   const today = useToday();
-  const { classId, studentId } = useLocalSearchParams();
+  const { classId, studentId } = useParams();
   const classroom = useRouteClassroom();
   const records = useRead(['student', classId, studentId], { topics: KINDS, classId }, (store) =>
     readStudentRecords(store, classId, studentId),

@@ -1,9 +1,9 @@
 // A draft that its form can no longer save. Params: `classId`, `form`, and its key as `draft`.
-import { useLocalSearchParams } from 'expo-router';
 import { classTitle } from '../../../src/classes/wording.js';
 import { useReadOnce } from '../../../src/data/reads.js';
 import { useToday } from '../../../src/data/useClock.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
+import { useParams } from '../../../src/links.js';
 import { DraftDetails } from '../../../src/todo/DraftDetails.jsx';
 import { readWholeDraft } from '../../../src/todo/drafts.js';
 import { draftTitle } from '../../../src/todo/wording.js';
@@ -13,7 +13,7 @@ import { EmptyState, Spinner } from '../../../src/ui/States.jsx';
 export default function Draft() {
   const texts = useTexts();
   const today = useToday();
-  const { classId, form, draft: key } = useLocalSearchParams();
+  const { classId, form, draft: key } = useParams();
   const draft = useReadOnce([classId, form, key], (store) =>
     readWholeDraft(store, { classId, form, key }, today),
   );

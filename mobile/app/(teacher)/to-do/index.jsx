@@ -1,8 +1,8 @@
 // To do, across her classes or, with the param `classId`, for one.
-import { useLocalSearchParams } from 'expo-router';
 import { classTitle } from '../../../src/classes/wording.js';
 import { useClasses } from '../../../src/data/reads.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
+import { useParams } from '../../../src/links.js';
 import { Setbacks } from '../../../src/todo/Setbacks.jsx';
 import { ToDoSection } from '../../../src/todo/ToDoSection.jsx';
 import { useHasSetbacks, useToDo } from '../../../src/todo/useToDo.js';
@@ -12,7 +12,7 @@ import { EmptyState, Spinner } from '../../../src/ui/States.jsx';
 
 export default function ToDo() {
   const { t } = useTexts();
-  const { classId } = useLocalSearchParams();
+  const { classId } = useParams();
   const row = useClasses()?.find(({ id }) => id === classId);
   return (
     <Screen

@@ -1,10 +1,9 @@
 // A conflict: how her copy differs from the version that stood, and the choice between them.
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWrite } from '../../../src/data/useWrite.js';
 import { settleConflicts } from '../../../src/db/log.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
-import { goBack } from '../../../src/links.js';
+import { goBack, useParams } from '../../../src/links.js';
 import { Difference } from '../../../src/outbox/Difference.jsx';
 import { DiscardDialog } from '../../../src/outbox/DiscardDialog.jsx';
 import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
@@ -21,7 +20,7 @@ import { Notice } from '../../../src/ui/Notice.jsx';
 import { Footer, Page } from '../../../src/ui/Screen.jsx';
 
 export default function Conflict() {
-  return <GroupScreen groups={useComparison(useLocalSearchParams().id)} Details={Details} />;
+  return <GroupScreen groups={useComparison(useParams().id)} Details={Details} />;
 }
 
 function Details({ group }) {

@@ -1,9 +1,9 @@
 // The content that the lessons of one `date` still lack.
 import { isDate, localDate } from '@caderneta/core';
-import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { useReadOnce } from '../../../../src/data/reads.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../src/links.js';
 import { ContentForm } from '../../../../src/todo/ContentForm.jsx';
 import { readContentOpening } from '../../../../src/todo/missingContent.js';
 import { Spinner } from '../../../../src/ui/States.jsx';
@@ -19,7 +19,7 @@ export default function Content() {
 }
 
 function Chosen({ classroom }) {
-  const { date } = useLocalSearchParams();
+  const { date } = useParams();
   const opening = useReadOnce([classroom.id, date], (store) =>
     readContentOpening(store, classroom, isDate(date) ? date : localDate()),
   );

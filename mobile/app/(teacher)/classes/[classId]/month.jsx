@@ -1,12 +1,13 @@
 // The month as a grid. Param: `month` (YYYY-MM); without it, this month or the nearest one of the class's year.
 import { isDate, localDate } from '@caderneta/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { useReadOnce, useWithDeleted } from '../../../../src/data/reads.js';
 import { readDrafts } from '../../../../src/db/drafts.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../src/links.js';
 import { MONTH } from '../../../../src/month/form.js';
 import { MonthForm } from '../../../../src/month/MonthForm.jsx';
 import { layout } from '../../../../src/ui/layout.js';
@@ -24,7 +25,7 @@ export default function Month() {
 }
 
 function Chosen({ classroom }) {
-  const params = useLocalSearchParams();
+  const params = useParams();
   // Fixed at opening, so that the month's last midnight does not swap the grid under her.
   const [openedOn] = useState(() => localDate());
   const classId = classroom.id;

@@ -1,11 +1,12 @@
 // Period results. Params: `periodId`; `studentId` opens that student, `complete` the Mark complete question,
 // and `conflict` fills the form in from her conflict copy.
 import { currentPeriod, localDate, periodById } from '@caderneta/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { useRead, useReadOnce } from '../../../../src/data/reads.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../src/links.js';
 import { NoPeriods } from '../../../../src/periods/NoPeriods.jsx';
 import { readOpening } from '../../../../src/periods/opening.js';
 import { PeriodSheet } from '../../../../src/periods/PeriodSheet.jsx';
@@ -15,7 +16,7 @@ import { Spinner } from '../../../../src/ui/States.jsx';
 export default function PeriodResults() {
   const { t } = useTexts();
   const classroom = useRouteClassroom();
-  const { periodId } = useLocalSearchParams();
+  const { periodId } = useParams();
   // Fixed at opening, so that midnight does not swap the period under her.
   const [openedOn] = useState(() => localDate());
   const period = classroom && (periodById(classroom, periodId) ?? currentPeriod(classroom, openedOn));
@@ -30,7 +31,7 @@ const choose = (periodId) => router.setParams({ periodId, studentId: '', complet
 
 function Chosen({ classroom, period }) {
   const { format } = useTexts();
-  const { studentId, complete, conflict } = useLocalSearchParams();
+  const { studentId, complete, conflict } = useParams();
   const classId = classroom.id;
   const opening = useReadOnce([], (store) => readOpening(store, classroom, period, conflict, format));
   const records = useRead(['period', classId, period.id], { topics: GRADE_KINDS, classId }, (store) =>

@@ -1,7 +1,7 @@
 // Roll call. Params: `date`, `slots` ("1", or "1,2" for a double lesson), and readOpening's `conflict`, `move` and `from`.
 import { isDate, localDate } from '@caderneta/core';
 import { useKeepAwake } from 'expo-keep-awake';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { readOpening } from '../../../../src/attendance/opening.js';
 import { RollCallForm } from '../../../../src/attendance/RollCallForm.jsx';
@@ -9,6 +9,7 @@ import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScr
 import { useReadOnce, useWithDeleted } from '../../../../src/data/reads.js';
 import { useDevice } from '../../../../src/deviceParts.js';
 import { useTexts } from '../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../src/links.js';
 import { Spinner } from '../../../../src/ui/States.jsx';
 
 export default function RollCall() {
@@ -24,7 +25,7 @@ export default function RollCall() {
 
 function Chosen({ classroom }) {
   const { newId } = useDevice();
-  const params = useLocalSearchParams();
+  const params = useParams();
   // Fixed at opening, so that midnight does not swap the form under her.
   const [openedOn] = useState(() => localDate());
   const choice = {

@@ -1,5 +1,4 @@
 // An assessment's results. The param `conflict` fills them in from her conflict copies.
-import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
 import { useReadOnce } from '../../../../../src/data/reads.js';
 import { AssessmentGone } from '../../../../../src/grades/AssessmentGone.jsx';
@@ -7,12 +6,13 @@ import { useAssessmentEntry, useResultEntries } from '../../../../../src/grades/
 import { ResultsEntry } from '../../../../../src/grades/ResultsEntry.jsx';
 import { readOpening } from '../../../../../src/grades/resultsOpening.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../../src/links.js';
 import { readConflictCopies } from '../../../../../src/outbox/named.js';
 import { Spinner } from '../../../../../src/ui/States.jsx';
 
 export default function Results() {
   const classroom = useRouteClassroom();
-  const { classId, assessmentId, conflict } = useLocalSearchParams();
+  const { classId, assessmentId, conflict } = useParams();
   // Should the class go and come back, the form opens afresh, on its draft.
   if (!classroom || classroom.partial) return <Waiting classroom={classroom} />;
   const key = JSON.stringify([classId, assessmentId, conflict]);

@@ -1,10 +1,10 @@
 // Copies to other classes. Params: `assessmentId` for one assessment, or `periodId` for that period's plan.
 import { assessmentsOf, periodById } from '@caderneta/core';
-import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
 import { bySchoolAndName } from '../../../../../src/classes/wording.js';
 import { useClasses, useEntries, useReadOnce } from '../../../../../src/data/reads.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../../src/links.js';
 import { copyDraftName, readCopyOpening } from '../../../../../src/reuse/copies.js';
 import { CopyForm } from '../../../../../src/reuse/CopyForm.jsx';
 import { Page } from '../../../../../src/ui/Screen.jsx';
@@ -13,7 +13,7 @@ import { EmptyState, Spinner } from '../../../../../src/ui/States.jsx';
 export default function CopyAssessments() {
   const { t } = useTexts();
   const classroom = useRouteClassroom();
-  const { assessmentId, periodId } = useLocalSearchParams();
+  const { assessmentId, periodId } = useParams();
   return (
     <ClassScreen
       classroom={classroom}

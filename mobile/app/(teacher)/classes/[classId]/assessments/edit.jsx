@@ -1,6 +1,5 @@
 // The assessment's form. Params: `assessmentId`, or `periodId` for a new one, and `conflict` to fill it in.
 import { localDate } from '@caderneta/core';
-import { useLocalSearchParams } from 'expo-router';
 import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
 import { useReadOnce } from '../../../../../src/data/reads.js';
 import { useDevice } from '../../../../../src/deviceParts.js';
@@ -9,12 +8,13 @@ import { AssessmentGone } from '../../../../../src/grades/AssessmentGone.jsx';
 import { readAssessmentOpening } from '../../../../../src/grades/assessmentOpening.js';
 import { useAssessmentEntry } from '../../../../../src/grades/reads.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../../src/links.js';
 import { Spinner } from '../../../../../src/ui/States.jsx';
 
 export default function EditAssessment() {
   const { t } = useTexts();
   const classroom = useRouteClassroom();
-  const { classId, assessmentId, periodId, conflict } = useLocalSearchParams();
+  const { classId, assessmentId, periodId, conflict } = useParams();
   const asked = { classId, assessmentId, periodId, conflict };
   return (
     <ClassScreen classroom={classroom} title={t(assessmentId ? 'grades.assessment' : 'grades.add')}>

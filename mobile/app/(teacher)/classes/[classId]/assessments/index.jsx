@@ -1,12 +1,12 @@
 // Assessments, by period. It opens on the param `periodId`, or else on the current period.
 import { currentPeriod, periodById } from '@caderneta/core';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ClassScreen, useRouteClassroom } from '../../../../../src/classes/ClassScreen.jsx';
 import { useToday } from '../../../../../src/data/useClock.js';
 import { AssessmentList } from '../../../../../src/grades/AssessmentList.jsx';
 import { usePlan } from '../../../../../src/grades/reads.js';
 import { useTexts } from '../../../../../src/i18n/useTexts.js';
+import { useParams } from '../../../../../src/links.js';
 import { NoPeriods } from '../../../../../src/periods/NoPeriods.jsx';
 import { Spinner } from '../../../../../src/ui/States.jsx';
 
@@ -22,7 +22,7 @@ export default function Assessments() {
 
 function ByPeriod({ classroom }) {
   const today = useToday();
-  const [periodId, setPeriodId] = useState(useLocalSearchParams().periodId);
+  const [periodId, setPeriodId] = useState(useParams().periodId);
   const plan = usePlan(classroom.id);
   const period = periodById(classroom, periodId) ?? currentPeriod(classroom, today);
   if (!period) return <NoPeriods />;
