@@ -32,7 +32,13 @@ export function createOracle(school) {
       const unwritten = hers.filter(({ written }) => !written).sort((a, b) => a.seen.length - b.seen.length);
       const informed = unwritten.find(({ seen }) => !replaced || seen.some(same(replaced)));
 
+      // Sending again is a second save. If a restore lost the first one's rejection, a late request can revive it.
+      const revived = hers.find(
+        (save) => save.sentAgain && save.forgotten && replaced && same(save)(replaced),
+      );
+
       if (hers.length === 0) fail('made up', `nobody saved ${describe(write)}`);
+      else if (unwritten.length === 0 && revived) revived.sentAgain = false;
       else if (unwritten.length === 0) fail('doubled', `${describe(write)} was written again`);
       else if (!informed) fail('overwritten unseen', `${describe(write)} replaced ${replaced.stamp}`);
       if (unwritten.length > 0) (informed ?? unwritten[0]).written = true;
@@ -102,6 +108,10 @@ export function createOracle(school) {
 
     shownRejected(who, entry) {
       saveShownAs(who, entry).rejected = Boolean(entry.rejection.reason);
+    },
+
+    sentAgain(who, entry) {
+      saveShownAs(who, entry).sentAgain = true;
     },
 
     shownConflict(who, copy) {

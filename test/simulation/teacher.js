@@ -71,7 +71,8 @@ export async function createTeacher({ random, timeline, servers, oracle, forms }
     const rejected = await entriesThatAre('rejected');
     for (const entry of rejected) {
       tell(`${resend ? 'sends again' : 'discards'} ${stampOf(entry.data)} on ${nameOf(entry)}`);
-      if (!resend) oracle.shownRejected(who, entry);
+      if (resend) oracle.sentAgain(who, entry);
+      else oracle.shownRejected(who, entry);
     }
     if (rejected.length > 0) await (resend ? resendEdits : discardEdits)(phone.store, rejected);
   }
