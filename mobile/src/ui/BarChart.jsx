@@ -29,7 +29,7 @@ export function BarChart({ label, bars, min = 0, max, reference }) {
   const withFigures = lettersIn(bars.map((bar) => bar.text)) <= MAX_FIGURE_LETTERS;
   const labelEvery = Math.ceil(lettersIn(bars.map((bar) => bar.label)) / MAX_LABEL_LETTERS);
   const isLabelled = (index) =>
-    index % labelEvery === Math.floor(labelEvery / 2) && index + labelEvery / 2 <= bars.length;
+    index % labelEvery === Math.floor(labelEvery / 2) && index + (labelEvery + 1) / 2 <= bars.length;
   const spoken = [label, reference?.label, ...bars.map((bar) => `${bar.spoken ?? bar.label}: ${bar.text}`)];
 
   return (
