@@ -1,5 +1,5 @@
 // What reports are made from: all of a class's records as she sees them, and which of them are not synced.
-import { compareText, KINDS } from '@caderneta/core';
+import { compareText, KINDS, parseLessonKey } from '@caderneta/core';
 import { groupKeyOf } from '../db/identity.js';
 import { readEntries } from '../db/records.js';
 import { isInSpan } from './span.js';
@@ -28,7 +28,7 @@ export async function readRecords(store, classId) {
 export const lessonsIn = ({ lessons }, span) => lessons.filter(({ date }) => isInSpan(span, date));
 
 export const hasUnsentLessons = ({ unsent }, span) =>
-  unsent.some(({ kind, key }) => kind === 'lesson' && isInSpan(span, key.split('/')[0]));
+  unsent.some(({ kind, key }) => kind === 'lesson' && isInSpan(span, parseLessonKey(key).date));
 
 /** A deleted assessment no longer says which period it was in, so it counts for all. */
 export function hasUnsentGrades({ unsent, assessments }, periods) {
