@@ -3,9 +3,9 @@ import { gradingProgress } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { dotted } from '../i18n/format.js';
-import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openRecord } from '../outbox/openRecord.js';
+import { RejectionLine } from '../outbox/RejectionLine.jsx';
 import { EntriesBadge } from '../outbox/SyncBadge.jsx';
 import { sizes, space } from '../theme.js';
 import { Badge } from '../ui/Badge.jsx';
@@ -54,11 +54,7 @@ export function AssessmentRow({ classroom, entry, results, hasDraft, today, onOp
             {hasDraft && <Badge tone="navy" icon="pencil-outline" label={t('grades.draft')} />}
             <EntriesBadge entries={entries} />
           </View>
-          {rejection && (
-            <Text kind="small" color="bad">
-              {problemText(texts, rejection, classroom.rule)}
-            </Text>
-          )}
+          {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
         </>
       </TouchableRipple>
       <View style={styles.options}>

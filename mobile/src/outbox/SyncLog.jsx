@@ -1,6 +1,5 @@
 // The last fifty things that sync did, as a list under its children.
 import { dotted } from '../i18n/format.js';
-import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { CardList } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
@@ -8,6 +7,7 @@ import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { ConflictList } from './ConflictList.jsx';
 import { useConflictGroups, useLog } from './reads.js';
+import { RejectionLine } from './RejectionLine.jsx';
 import { recordTitle } from './wording.js';
 
 const LOOKS = {
@@ -49,11 +49,7 @@ function LogLine({ line }) {
   const what = (kind || outcome === 'failed') && t(`outbox.log.${outcome}`, { count });
   return (
     <Row {...LOOKS[outcome]} title={title} detail={dotted(what, line.className, format.moment(line.at))}>
-      {outcome === 'rejected' && (
-        <Text kind="small" color="bad">
-          {problemText(texts, line, line.classroom?.rule)}
-        </Text>
-      )}
+      {outcome === 'rejected' && <RejectionLine rejection={line} rule={line.classroom?.rule} />}
     </Row>
   );
 }

@@ -2,13 +2,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { dotted } from '../i18n/format.js';
-import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { Row } from '../ui/Row.jsx';
-import { Text } from '../ui/Text.jsx';
+import { RejectionLine } from './RejectionLine.jsx';
 import { recordTitle } from './wording.js';
 
 const FIRST_ROWS = 8;
@@ -46,9 +45,7 @@ export function UnsentSection({ section, groups }) {
             onPress={() => openUnsent(group.id)}
           >
             {section === 'rejected' && (
-              <Text kind="small" color="bad">
-                {problemText(texts, group.rejection, group.classroom?.rule)}
-              </Text>
+              <RejectionLine rejection={group.rejection} rule={group.classroom?.rule} />
             )}
           </Row>
         ))}

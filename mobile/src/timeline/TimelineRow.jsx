@@ -5,9 +5,9 @@ import { TouchableRipple } from 'react-native-paper';
 import { presenceText, slotsText } from '../attendance/wording.js';
 import { gradingText } from '../grades/wording.js';
 import { dotted } from '../i18n/format.js';
-import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openRecord } from '../outbox/openRecord.js';
+import { RejectionLine } from '../outbox/RejectionLine.jsx';
 import { EntriesBadge } from '../outbox/SyncBadge.jsx';
 import { space } from '../theme.js';
 import { Icon } from '../ui/Icon.jsx';
@@ -60,11 +60,7 @@ export function TimelineRow({ classroom, item, today }) {
             {detail}
           </Text>
         ) : null}
-        {rejection && (
-          <Text kind="small" color="bad">
-            {problemText(texts, rejection, classroom.rule)}
-          </Text>
-        )}
+        {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
       </>
     </TouchableRipple>
   );
