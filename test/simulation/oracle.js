@@ -16,8 +16,11 @@ export function createOracle(school) {
   const fail = (property, detail) => void faults.push(`${property}: ${detail}`);
   const writes = () =>
     [...WORLD.records, ...school.applied].map((write) => ({ ...write, ...contentOf(write) }));
-  const saveShownAs = (who, entry) =>
-    saves.findLast((save) => save.who === who && save.shown && same(save)(contentOf(entry)));
+
+  function saveShownAs(who, entry) {
+    const content = contentOf(entry, entry.rejection?.deletion ? null : entry.data);
+    return saves.findLast((save) => save.who === who && save.shown && same(save)(content));
+  }
 
   /** Each write of a teacher's is a save of hers, made once, over something that she had seen. */
   function checkWrites(history) {
@@ -86,16 +89,18 @@ export function createOracle(school) {
     faults,
     fail,
 
-    /** What a form has seen by showing this entry. Her unsent save stands for all that it was made over. */
+    /**
+     * What a form has seen by showing this entry. Her unsent save stands for all that it was made over, and a
+     * rejected deletion shows the school system's record too.
+     */
     sees(who, entry) {
       if (!entry) return [];
-      if (entry.syncState !== 'synced') {
-        const save = saveShownAs(who, entry);
-        return [...save.seen, save];
-      }
+      const save = entry.syncState !== 'synced' && saveShownAs(who, entry);
+      const hers = save === false ? [] : [...save.seen, save];
+      if (save && same(save)(contentOf(entry))) return hers;
       const content = contentOf(entry);
       if (!writes().some(same(content))) fail('falsely synced', `${who.name} shows ${describe(content)}`);
-      return [content];
+      return [...hers, content];
     },
 
     /** `entry` is what the phone shows just after the save. Returns what the form has seen now. */

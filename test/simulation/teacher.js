@@ -59,6 +59,10 @@ export async function createTeacher({ random, timeline, servers, oracle, forms }
     const fields = random.chance(0.5) ? form : [random.pick(form)];
     for (const field of fields) field.data = await fillIn(field);
     const edits = fields.map(({ record, data, basedOn }) => ({ ...record, data, basedOn }));
+    // An open form shows the rejection of a deletion, and any save replaces that deletion.
+    for (const entry of await Promise.all(edits.map(phone.entry))) {
+      if (entry?.rejection?.deletion) oracle.shownRejected(who, entry);
+    }
     const basedOns = await saveEdits(phone.store, edits);
     for (const [index, field] of fields.entries()) {
       tell(`saves ${stampOf(field.data)} on ${nameOf(field.record)}`);

@@ -39,7 +39,7 @@ scenario(
     await other.save(grade);
     await other.sync();
     await phone.sync();
-    await assertRejected(phone, deleted(assessment), 'assessmentHasResults');
+    await assertRejected(phone, assessment, 'assessmentHasResults');
 
     await discardEdits(phone.store, [assessment]);
     await assertSynced(phone, assessment, grade);

@@ -14,6 +14,7 @@ import {
   sameJson,
   startingMarks,
 } from '@caderneta/core';
+import { goesAgain } from '../db/records.js';
 
 export const wordsOf = (lesson) => ({
   content: lesson?.content ?? '',
@@ -112,7 +113,7 @@ export function savePlan(classroom, form, entries) {
   const edits = editsOf(classroom, form).filter(
     ({ key, data }, index) =>
       !sameJson(data, form.lessons[index].saved) ||
-      entries.some((entry) => entry.key === key && entry.rejection),
+      entries.some((entry) => entry.key === key && goesAgain(entry)),
   );
   return planOf(form, form.movedFrom ? [{ edits }, removalOf(form.movedFrom)] : [{ edits }]);
 }

@@ -1,4 +1,5 @@
-// Reads entries: what the school system holds, with the teacher's unsent edit shown over it.
+// Reads entries: what the school system holds, with the teacher's unsent edit shown over it. A rejected deletion
+// is `undone`: it hides nothing.
 
 const AFTER_ANY_KEY = '\u{10FFFF}';
 
@@ -8,15 +9,21 @@ export const ENTRY = `json_object(
   'syncState', sync_state, 'queued', json(iif(queued, 'true', 'false')), 'rejection', json(rejection),
   'remoteId', remote_id, 'updatedAt', updated_at)`;
 
+/** Whether an entry's data is the school system's own, back in sight because her deletion was rejected. */
+export const isUndeleted = (entry) => Boolean(entry?.data && entry.rejection?.deletion);
+
+/** Whether Save sends an entry again although she has not changed it. */
+export const goesAgain = (entry) => Boolean(entry?.rejection) && !isUndeleted(entry);
+
 /**
  * A subquery of `columns` for the entries that meet a condition on class, kind and key. Use it where
  * the condition names an outer query's columns: given those, the `entries` view reads every record of hers.
  */
 export const entriesWhere = (condition, columns = 'key, data') => `(
-  SELECT ${columns} FROM edits WHERE teacher_id = $teacher AND ${condition}
+  SELECT ${columns} FROM edits WHERE teacher_id = $teacher AND NOT undone AND ${condition}
   UNION ALL
   SELECT ${columns} FROM records record WHERE teacher_id = $teacher AND ${condition}
-    AND NOT EXISTS (SELECT 1 FROM edits WHERE teacher_id = $teacher
+    AND NOT EXISTS (SELECT 1 FROM edits WHERE teacher_id = $teacher AND NOT undone
       AND class_id = record.class_id AND kind = record.kind AND key = record.key))`;
 
 /** As a JSON array, the data of those among them that are not deleted. */

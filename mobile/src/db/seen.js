@@ -38,13 +38,14 @@ export async function withResends(tx, edits) {
   });
 }
 
-/** For each edit, the unsent `{ data, basedOn }` of its record that it has not seen, or null. */
+/** For each edit, the unsent `{ data, basedOn }` that its record shows and that it has not seen, or null. */
 export const readUnseen = (tx, edits) =>
   tx.list(
     `SELECT coalesce((
        SELECT json_object('data', json(data), 'basedOn', json_insert(based_on, '$[#]', change_id)) FROM edits
        WHERE teacher_id = $teacher AND class_id = save.value ->> 0 AND kind = save.value ->> 1
-         AND edits.key = save.value ->> 2 AND change_id NOT IN (SELECT value FROM json_each(save.value, '$[3]'))
+         AND edits.key = save.value ->> 2 AND NOT undone
+         AND change_id NOT IN (SELECT value FROM json_each(save.value, '$[3]'))
      ), 'null') AS item
      FROM json_each($saves) save`,
     { saves: edits.map(({ classId, kind, key, basedOn }) => [classId, kind, key, basedOn]) },

@@ -3,6 +3,7 @@ import { periodById, sameJson, shapeProblem } from '@caderneta/core';
 import { useRef, useState } from 'react';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useDraft } from '../data/useDraft.js';
+import { goesAgain } from '../db/records.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { goBack } from '../links.js';
@@ -43,7 +44,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
     setTried(true);
     const edit = editOf(classroom, form);
     const malformed = shapeProblem(edit);
-    const unchanged = sameJson(edit.data, form.saved) && !entry?.rejection;
+    const unchanged = sameJson(edit.data, form.saved) && !goesAgain(entry);
     if (Object.keys(problems).length > 0) page.current.scrollTo({ y: 0 });
     else if (malformed) toast(problemText(texts, malformed));
     else {

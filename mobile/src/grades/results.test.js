@@ -193,3 +193,12 @@ test('once the period has closed, a grade that was only typed says what the regi
   const warning = warningText(TEXTS.pt, sheet, { studentId: 's1', cell, entry, locked: true });
   assert.equal(warning, 'Não foi salvo. No diário: 7,0');
 });
+
+test('a grade that the school system refused to clear shows again, and only clearing it again sends it', () => {
+  const { type, plan, warning } = open([
+    entryOf('s1', 7, { rejection: { code: 'refused', deletion: true } }),
+  ]);
+  assert.equal(warning(type({}), 's1'), 'Exclusão recusada');
+  assert.deepEqual(sent(plan(type({ s2: '5' }))), [['a1/s2', 5, []]]);
+  assert.deepEqual(sent(plan(type({ s1: '' }))), [['a1/s1', null, ['rev-s1']]]);
+});

@@ -1,6 +1,7 @@
 // What Save makes of the results form. A bad grade stays in the draft, and does not hold back the others.
 import { checkChange, resultData, resultKey } from '@caderneta/core';
 import { removalOf } from '../attendance/form.js';
+import { goesAgain } from '../db/records.js';
 import { cellOf, matches, readCell, studentIdOf, typedAs, withCells } from './resultsForm.js';
 
 function checked({ classroom, assessment }, studentId, { basedOn, saved }, data) {
@@ -32,9 +33,7 @@ export function outcomeOf(sheet, studentId, cell) {
  * sends all the rejected ones again, and not only those that she changed.
  */
 export function savePlan(sheet, form, entries) {
-  const rejected = Object.fromEntries(
-    entries.filter(({ rejection }) => rejection).map((entry) => [studentIdOf(entry), entry]),
-  );
+  const rejected = Object.fromEntries(entries.filter(goesAgain).map((entry) => [studentIdOf(entry), entry]));
   const plan = { edits: [], discard: [], toFix: [] };
   for (const id of Object.keys({ ...rejected, ...form.cells })) {
     const { edit, problem } = outcomeOf(sheet, id, cellOf(sheet, form, id));

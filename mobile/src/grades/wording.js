@@ -43,5 +43,6 @@ export function warningText(texts, sheet, { studentId, cell, entry, locked }) {
   if (isNumeric(rule) && readCell(rule, cell).error) return null;
   const { edit, problem } = outcomeOf(sheet, studentId, cell);
   if (problem) return problemText(texts, problem, rule);
-  return entry?.rejection && !edit ? t('grades.rejected') : null;
+  if (!entry?.rejection || edit) return null;
+  return t(entry.rejection.deletion ? 'outbox.deletionRejected' : 'grades.rejected');
 }

@@ -4,6 +4,7 @@ import { absencesText } from '../attendance/wording.js';
 import { capitalised, dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { rejectionTitle } from '../outbox/wording.js';
 import { openClass } from '../links.js';
 import { Dialog } from '../ui/Dialog.jsx';
 import { Row } from '../ui/Row.jsx';
@@ -55,7 +56,7 @@ export function ColumnDialog({
         <Row
           icon="alert-circle-outline"
           iconColor="bad"
-          title={t('outbox.rejectedTitle')}
+          title={rejectionTitle(texts, rejection)}
           detail={problemText(texts, rejection)}
         />
       )}

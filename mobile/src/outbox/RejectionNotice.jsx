@@ -8,6 +8,7 @@ import { goBack } from '../links.js';
 import { Notice } from '../ui/Notice.jsx';
 import { useToast } from '../ui/Toast.jsx';
 import { DiscardDialog } from './DiscardDialog.jsx';
+import { rejectionTitle } from './wording.js';
 
 /**
  * Either way on closes the screen, since what an open form was based on no longer stands. `unsaved` names a
@@ -33,12 +34,12 @@ export function RejectionNotice({ entries, rule, unsaved, actions = [] }) {
     );
   const discard = (store) =>
     saveEdits(store, [], { discard: rejected, dropDrafts: unsaved ? [unsaved] : [] });
-  const deletions = rejected.every(({ data }) => data === null);
+  const deletion = rejected.every(({ rejection }) => rejection.deletion);
   return (
     <>
       <Notice
         tone="bad"
-        title={t(deletions ? 'outbox.deletionRejected' : 'outbox.rejectedTitle')}
+        title={rejectionTitle(texts, { deletion })}
         text={[...reasons].join(' ')}
         actions={[
           ...actions,
@@ -52,7 +53,7 @@ export function RejectionNotice({ entries, rule, unsaved, actions = [] }) {
       />
       {asking && (
         <DiscardDialog
-          deletion={deletions}
+          deletion={deletion}
           onDiscard={() => settle(discard, 'outbox.discarded')}
           onClose={() => setAsking(false)}
         />

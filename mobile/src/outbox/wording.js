@@ -15,6 +15,9 @@ export function recordTitle({ t, format }, { classroom, kind, key, mine }) {
   return [t(`outbox.kind.${kind}`), name].filter(Boolean).join(': ');
 }
 
+export const rejectionTitle = ({ t }, { deletion }) =>
+  t(deletion ? 'outbox.deletionRejected' : 'outbox.rejectedTitle');
+
 export function studentField({ t }, classroom, id, value) {
   const student = studentById(classroom, id);
   return {

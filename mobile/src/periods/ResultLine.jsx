@@ -7,6 +7,7 @@ import { EntryLine } from '../grades/EntryLine.jsx';
 import { dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { rejectionTitle } from '../outbox/wording.js';
 import { colors, space } from '../theme.js';
 import { Badge } from '../ui/Badge.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -60,7 +61,7 @@ export const ComputedLine = memo(function ComputedLine({ sheet, row, typed, onOp
     departure && { icon: 'account-arrow-right-outline', label: departure },
     typed && { tone: 'navy', icon: 'content-save-outline', label: unsavedText(texts, sheet, row, typed) },
     row.entry?.rejection &&
-      state !== 'rejected' && { ...STATE_LOOKS.rejected, label: t('outbox.rejectedTitle') },
+      state !== 'rejected' && { ...STATE_LOOKS.rejected, label: rejectionTitle(texts, row.entry.rejection) },
     ...flagsOf(texts, standing),
     standing.capped && { tone: 'navy', icon: 'arrow-collapse-up', label: t('periods.flag.capped') },
   ];

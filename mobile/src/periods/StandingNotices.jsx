@@ -2,6 +2,7 @@
 import { isComputed } from '@caderneta/core';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
+import { rejectionTitle } from '../outbox/wording.js';
 import { Notice } from '../ui/Notice.jsx';
 import { isOutdated } from './form.js';
 import { briefValue } from './wording.js';
@@ -18,7 +19,7 @@ export function StandingNotices({ sheet, row, typed, onKeep }) {
       {entry?.rejection && (
         <Notice
           tone="bad"
-          title={t('outbox.rejectedTitle')}
+          title={rejectionTitle(texts, entry.rejection)}
           text={problemText(texts, entry.rejection, rule)}
         />
       )}

@@ -7,7 +7,7 @@ import {
   standingOf,
   standingsOf,
 } from '@caderneta/core';
-import { readEntries } from '../db/records.js';
+import { isUndeleted, readEntries } from '../db/records.js';
 
 export const GRADE_KINDS = ['assessment', 'result', 'periodResult'];
 
@@ -54,7 +54,7 @@ export function sheetOf(classroom, period, { assessments, results, periodResults
     return {
       key: id,
       standing,
-      state: shownState(standing, entry?.syncState),
+      state: shownState(standing, isUndeleted(entry) ? 'synced' : entry?.syncState),
       entry,
       results: assessments.flatMap(({ key }) => graded.get(resultKey(key, id)) ?? []),
     };

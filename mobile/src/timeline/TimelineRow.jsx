@@ -18,8 +18,8 @@ const WORDING = {
   lesson: (texts, students, { data, slot }) => ({
     icon: 'account-check-outline',
     type: slotsText(texts, [slot]),
-    summary: data ? presenceText(texts, [countMarks(students, data)]) : texts.t('outbox.deletionRejected'),
-    detail: data?.content,
+    summary: presenceText(texts, [countMarks(students, data)]),
+    detail: data.content,
   }),
   assessment: (texts, students, { data, results }, today) => ({
     icon: 'clipboard-text-outline',

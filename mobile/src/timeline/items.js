@@ -12,8 +12,7 @@ const newestFirst = (a, b) => compareText(b.date, a.date) || rank(b) - rank(a) |
 export function timelineOf({ lessons, assessments, results }, period) {
   return [
     ...lessons
-      // A lesson whose deletion was rejected is still in the school system.
-      .filter(({ data, rejection }) => data || rejection)
+      .filter(({ data }) => data)
       .map((entry) => ({ ...entry, ...parseLessonKey(entry.key) }))
       .filter(({ date }) => !period || isInPeriod(period, date)),
     ...assessments

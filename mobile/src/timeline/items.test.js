@@ -8,7 +8,7 @@ const nothing = { lessons: [], assessments: [], results: [] };
 test('a deleted lesson leaves it, unless the deletion was rejected', () => {
   const lessons = [
     { key: '2026-04-16/1', data: null, rejection: null },
-    { key: '2026-04-16/2', data: null, rejection: { reason: 'period closed' } },
+    { key: '2026-04-16/2', data: { content: '' }, rejection: { reason: 'period closed', deletion: true } },
   ];
   assert.deepEqual(timelineOf({ ...nothing, lessons }), [{ ...lessons[1], date: '2026-04-16', slot: 2 }]);
 });

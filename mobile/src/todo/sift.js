@@ -12,7 +12,7 @@ function ofEntry(classId, kind, key, column) {
   const from = (table) => `(SELECT ${column} FROM ${table}
     WHERE teacher_id = $teacher AND class_id = ${classId} AND kind = '${kind}' AND key = ${key})`;
   // Left to itself, SQLite takes the primary key and then reads the whole record.
-  return `coalesce(${from('edits')}, ${from('records INDEXED BY record_outlines')})`;
+  return `coalesce(${from('(SELECT * FROM edits WHERE NOT undone)')}, ${from('records INDEXED BY record_outlines')})`;
 }
 
 const LESSONS = `

@@ -27,6 +27,19 @@ const LACKS = `lacks TEXT GENERATED ALWAYS AS (CASE
 
 const SYNC_COLUMNS = `sync_state, remote_id, updated_at, rejection ->> 'reason' AS reject_reason`;
 
+// Her edits as entries. The rejection of a deletion says so, since the entry's data may not.
+const editsShowing = (data, basedOn) => `
+    SELECT teacher_id, class_id, kind, key, edit.lesson_id, ${data} AS data, ${basedOn} AS based_on,
+      iif(edit.rejection IS NULL, 'pending', 'rejected') AS sync_state, edit.queued,
+      iif(edit.undone, json_set(edit.rejection, '$.deletion', json('true')), edit.rejection) AS rejection,
+      record.remote_id, edit.updated_at, edit.waiting_since
+    FROM edits edit LEFT JOIN records record USING (teacher_id, class_id, kind, key)`;
+
+const EDIT_SEEN = `json_insert(edit.based_on, '$[#]', edit.change_id)`;
+
+// A record whose deletion was rejected is still in the school system, and counts there: so it does here.
+const STILL_HELD = 'edit.undone AND record.rev IS NOT NULL';
+
 export const initial = `
   CREATE TABLE teachers (
     id TEXT PRIMARY KEY, network_id TEXT NOT NULL, name TEXT NOT NULL, session_expires_at TEXT NOT NULL,
@@ -64,6 +77,7 @@ export const initial = `
     group_key TEXT NOT NULL, change_id TEXT NOT NULL, based_on TEXT NOT NULL,
     queued INTEGER NOT NULL DEFAULT 0,
     rejection TEXT, waiting_since TEXT NOT NULL, updated_at TEXT NOT NULL, data TEXT NOT NULL,
+    undone INTEGER GENERATED ALWAYS AS (rejection IS NOT NULL AND data = 'null') STORED,
     ${LACKS},
     UNIQUE (teacher_id, class_id, kind, key),
     UNIQUE (teacher_id, change_id)
@@ -99,15 +113,13 @@ export const initial = `
     UNIQUE (teacher_id, id)
   );
 
-  CREATE VIEW unsent_entries AS
-    SELECT teacher_id, class_id, kind, key, edit.lesson_id, edit.data,
-      json_insert(edit.based_on, '$[#]', edit.change_id) AS based_on,
-      iif(edit.rejection IS NULL, 'pending', 'rejected') AS sync_state,
-      edit.queued, edit.rejection, record.remote_id, edit.updated_at, edit.waiting_since
-    FROM edits edit LEFT JOIN records record USING (teacher_id, class_id, kind, key);
+  CREATE VIEW unsent_entries AS ${editsShowing('edit.data', EDIT_SEEN)};
 
   CREATE VIEW entries AS
-    SELECT * FROM unsent_entries
+    ${editsShowing(
+      `iif(${STILL_HELD}, record.data, edit.data)`,
+      `iif(${STILL_HELD}, json_insert(${EDIT_SEEN}, '$[#]', record.rev), ${EDIT_SEEN})`,
+    )}
     UNION ALL
     SELECT teacher_id, class_id, kind, key, record.lesson_id, record.data, json_array(record.rev), 'synced',
       edit.queued, edit.rejection, record.remote_id, record.updated_at, edit.waiting_since
@@ -141,7 +153,7 @@ export const initial = `
       data ->> 'computed' AS computed, data ->> 'override' AS override,
       data ->> 'overrideNote' AS override_note,
       CASE WHEN data ->> 'state' <> 'submitted' OR sync_state = 'pending' THEN data ->> 'state'
-        WHEN sync_state = 'synced' THEN 'accepted' ELSE 'rejected' END AS state,
+        WHEN sync_state = 'synced' OR rejection ->> 'deletion' THEN 'accepted' ELSE 'rejected' END AS state,
       ${SYNC_COLUMNS}
     FROM entries WHERE kind = 'periodResult' AND data <> 'null';
 `;
