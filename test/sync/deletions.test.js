@@ -1,7 +1,8 @@
 // A deletion is a record like any other, and an assessment and its results depend on each other.
 import assert from 'node:assert/strict';
 import { assessmentRecord, resultRecord } from '../../dev/sample/index.js';
-import { discardEdits, resendEdits } from '../../mobile/src/db/edits.js';
+import { removalOf } from '../../mobile/src/attendance/form.js';
+import { discardEdits, resendEdits, saveEdits } from '../../mobile/src/db/edits.js';
 import { assertConflicts, assertRejected, changesSent, deleted, scenario } from './scene.js';
 
 const assessment = assessmentRecord();
@@ -97,4 +98,22 @@ scenario('assessment rejected with results waiting', async ({ phone, school, ass
   await resendEdits(phone.store, [...grades, assessment]);
   await phone.sync('save');
   await assertSynced(phone, assessment, ...grades);
+});
+
+scenario('rejected results cleared, where the school system gives no ids', graded, async (scene) => {
+  const { phone, school, assertSynced, writesTo } = scene;
+  phone.sqlite.raw.run('UPDATE records SET remote_id = NULL');
+  const [changed, added] = [resultRecord({ numeric: 9 }), resultRecord({ studentId: 's2', numeric: 5 })];
+  const relent = school.refuse({ kind: 'result' });
+  await phone.save(changed, added);
+  await phone.sync();
+  relent();
+
+  for (const record of [changed, added]) {
+    const { edits, discard } = removalOf(await phone.entry(record));
+    await saveEdits(phone.store, edits, { discard });
+  }
+  await phone.sync('save');
+  await assertSynced(phone, deleted(grade));
+  assert.deepEqual([await phone.entry(added), writesTo(added)], [null, []]);
 });

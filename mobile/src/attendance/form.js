@@ -130,8 +130,8 @@ export const deletionPlan = (form, entries) =>
   );
 
 /** A record that the school system refused and never held has nothing to delete there: its edit is dropped. */
-export function removalOf({ classId, kind, key, basedOn, rejection, remoteId }) {
-  return rejection && !remoteId
+export function removalOf({ classId, kind, key, basedOn, rejection }) {
+  return rejection && !rejection.held
     ? { edits: [], discard: [{ classId, kind, key }] }
     : { edits: [{ classId, kind, key, basedOn, data: null }], discard: [] };
 }

@@ -10,13 +10,12 @@ import { savePlan } from './resultsSaving.js';
 import { warningText } from './wording.js';
 
 const STUDENTS = [aStudent(1), aStudent(2), aStudent(3), aStudent(4, leftOn('2026-04-01'))];
-const REFUSED = { rejection: { code: 'refused', reason: 'no' }, remoteId: null };
+const REFUSED = { rejection: { code: 'refused', reason: 'no' } };
 
 const entryOf = (studentId, numeric, fields, data) => ({
   key: `a1/${studentId}`,
   data: numeric === undefined ? null : aResult('a1', numeric, { studentId, ...data }),
   basedOn: [`rev-${studentId}`],
-  remoteId: 'remote',
   ...fields,
 });
 
@@ -196,7 +195,7 @@ test('once the period has closed, a grade that was only typed says what the regi
 
 test('a grade that the school system refused to clear shows again, and only clearing it again sends it', () => {
   const { type, plan, warning } = open([
-    entryOf('s1', 7, { rejection: { code: 'refused', deletion: true } }),
+    entryOf('s1', 7, { rejection: { code: 'refused', deletion: true, held: true } }),
   ]);
   assert.equal(warning(type({}), 's1'), 'Exclusão recusada');
   assert.deepEqual(sent(plan(type({ s2: '5' }))), [['a1/s2', 5, []]]);

@@ -27,11 +27,14 @@ const LACKS = `lacks TEXT GENERATED ALWAYS AS (CASE
 
 const SYNC_COLUMNS = `sync_state, remote_id, updated_at, rejection ->> 'reason' AS reject_reason`;
 
-// Her edits as entries. The rejection of a deletion says so, since the entry's data may not.
+const flag = (name, test) => `'${name}', json(iif(${test}, 'true', NULL))`;
+
+// Her edits as entries. A rejection says if it is of a `deletion`, and if the record is `held` all the same.
 const editsShowing = (data, basedOn) => `
     SELECT teacher_id, class_id, kind, key, edit.lesson_id, ${data} AS data, ${basedOn} AS based_on,
       iif(edit.rejection IS NULL, 'pending', 'rejected') AS sync_state, edit.queued,
-      iif(edit.undone, json_set(edit.rejection, '$.deletion', json('true')), edit.rejection) AS rejection,
+      json_patch(edit.rejection,
+        json_object(${flag('deletion', 'edit.undone')}, ${flag('held', `record.data <> 'null'`)})) AS rejection,
       record.remote_id, edit.updated_at, edit.waiting_since
     FROM edits edit LEFT JOIN records record USING (teacher_id, class_id, kind, key)`;
 
