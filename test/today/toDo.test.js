@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { addDays, gradingProgress, isBlank, localDate, periodById, periodOn, slotsOn } from '@caderneta/core';
 import {
   assessmentId,
+  assessmentRecord,
   lessonRecord,
   periodResultRecord,
   resultRecord,
@@ -11,6 +12,7 @@ import {
   smallWorld,
 } from '../../dev/sample/index.js';
 import { readClasses, readClassroom } from '../../mobile/src/db/reference.js';
+import { readPeriod, sheetOf } from '../../mobile/src/periods/sheet.js';
 import { readDay } from '../../mobile/src/today/readDay.js';
 import { readToDo } from '../../mobile/src/todo/readToDo.js';
 import { phoneIn, queriesOf } from './phone.js';
@@ -74,11 +76,9 @@ test('a period about to end is listed until all are submitted, and again when a 
   const submit = (studentId, computed) =>
     phone.save(periodResultRecord({ periodId: 'p2', studentId, computed, state: 'submitted' }));
   async function officeGives(numeric) {
-    context.mock.timers.tick(1000);
     api.officeEdit(resultRecord({ assessmentId: assessmentId(1), numeric }));
     await phone.sync();
   }
-  context.mock.timers.enable({ apis: ['Date'], now: Date.now() });
 
   assert.deepEqual(await due(today), []);
   await submit('s1', 7);
@@ -91,6 +91,30 @@ test('a period about to end is listed until all are submitted, and again when a 
   await officeGives(9);
   assert.deepEqual(await due(), ['p2 2026-05-30']);
 });
+
+const UNSETTLING = {
+  'a grade': resultRecord({ numeric: 9 }),
+  'a deleted assessment': { ...assessmentRecord(), data: null },
+  'an assessment moved to another period': assessmentRecord({ periodId: 'p1', date: '2026-04-01' }),
+};
+
+for (const [what, change] of Object.entries(UNSETTLING)) {
+  test(`${what} of the same instant as the submitted result lists the period again`, async (context) => {
+    context.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+    const world = worldWith({ students: 1, assessments: [{ grades: [7] }, { grades: [5] }] });
+    const { api, phone, store } = await phoneIn(context, world);
+    const due = () => listed(store, 'period', ['key'], { on: '2026-05-25' });
+    api.officeEdit(periodResultRecord({ periodId: 'p2', computed: 6, state: 'submitted' }));
+    await phone.sync();
+    assert.deepEqual(await due(), []);
+
+    api.officeEdit(change);
+    await phone.sync();
+    const classroom = await readClassroom(store, 'c1');
+    const { rows } = sheetOf(classroom, classroom.periods[1], await readPeriod(store, 'c1', 'p2'));
+    assert.deepEqual([rows[0].state, await due()], ['draft', ['p2']]);
+  });
+}
 
 test('work unsent for over three days is one item, whatever its period', async (context) => {
   const { phone, store } = await phoneIn(context, worldWith({ classes: 2 }));

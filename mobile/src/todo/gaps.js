@@ -1,16 +1,11 @@
 // What is missing from the open periods of some classes, as To do items: roll calls, content, grades, submission.
 import { hasRollCall, isEnrolledDuring, isEnrolledOn, isPeriodDue, isPeriodSubmitted } from '@caderneta/core';
 import { groupsOf } from '../db/identity.js';
-import { dataWhere } from '../db/records.js';
-import { CLASS, ROLL_AND_PERIODS, rowsOfClass } from '../db/reference.js';
-import { siftAssessments, siftLessons, siftSubmissions } from './sift.js';
+import { readGradebook, siftAssessments, siftLessons, siftSubmissions } from './sift.js';
 
 const openPeriodsOf = (classes) => classes.flatMap(({ periods }) => periods.filter(({ closed }) => !closed));
 
-async function readOfClass(store, item, params) {
-  const sql = `SELECT ${item} AS item FROM classes class WHERE teacher_id = $teacher AND id = $classId`;
-  return (await store.list(sql, params))[0];
-}
+const ROLL = `SELECT data AS item FROM students WHERE teacher_id = $teacher AND class_id = $classId`;
 
 /** A day's slots that lack the same thing are one item. */
 export async function findLessonGaps(store, classes, today) {
@@ -19,7 +14,7 @@ export async function findLessonGaps(store, classes, today) {
   for (const gap of await siftLessons(store, openPeriodsOf(classes), today)) {
     const { classId, date, lacks } = gap;
     if (lacks === 'marks') {
-      rolls[classId] ??= (await readOfClass(store, rowsOfClass('students'), { classId })) ?? [];
+      rolls[classId] ??= await store.list(ROLL, { classId });
       if (hasRollCall(rolls[classId], { date })) continue;
     }
     gaps.push({ ...gap, kind: lacks === 'content' ? 'content' : 'rollCall' });
@@ -38,16 +33,12 @@ export async function findGradeGaps(store, classes, today) {
   });
 }
 
-const GRADEBOOK = `json_object('classroom', json_set(${CLASS}, ${ROLL_AND_PERIODS}),
-  ${['assessment', 'result', 'periodResult'].map((kind) => `'${kind}s', ${dataWhere(`class_id = class.id AND kind = '${kind}'`)}`)})`;
-
-async function isSubmitted(store, period, { classId, unsubmitted, regraded }) {
+async function isSubmitted(store, period, { unsubmitted }, today) {
   if (unsubmitted.some((student) => isEnrolledDuring(student, period.startDate, period.endDate)))
     return false;
-  if (!regraded) return true;
-  // Only the grades themselves tell whether the change put someone back in draft.
-  const gradebook = await readOfClass(store, GRADEBOOK, { classId });
-  return !gradebook || isPeriodSubmitted({ ...gradebook, period });
+  // Only the grades themselves tell whether someone is back in draft. The times of the records do not.
+  const gradebook = await readGradebook(store, period, today);
+  return !gradebook.classroom || isPeriodSubmitted(gradebook);
 }
 
 export async function findPeriodGaps(store, classes, today) {
@@ -56,7 +47,7 @@ export async function findPeriodGaps(store, classes, today) {
   const items = [];
   for (const found of await siftSubmissions(store, due, today)) {
     const period = due.find(({ id, classId }) => id === found.id && classId === found.classId);
-    if (await isSubmitted(store, period, found)) continue;
+    if (await isSubmitted(store, period, found, today)) continue;
     items.push({
       kind: 'period',
       classId: period.classId,

@@ -1,5 +1,6 @@
 // The queries that find what is missing in some open periods. Only what they find crosses to JavaScript.
 import { dataWhere, entriesWhere } from '../db/records.js';
+import { CLASS, ROLL_AND_PERIODS } from '../db/reference.js';
 
 // CROSS JOIN fixes the order of the loops, so that each table is entered by its key.
 const PERIODS = `period AS MATERIALIZED (
@@ -32,22 +33,19 @@ const LESSONS = `
 
 const ITS_ASSESSMENTS = `assessment AS MATERIALIZED (
   SELECT period.class_id, period.id AS period_id, value ->> 'id' AS id, value ->> 'date' AS date,
-    value ->> 'title' AS title
+    value ->> 'title' AS title, value AS body
   FROM period, json_each(${dataWhere(`class_id = period.class_id AND kind = 'assessment'`)})
   WHERE value ->> 'periodId' = period.id)`;
 
-/** The entries of `kind` whose key is the id of `owner`, an assessment or a period, a slash and a student's id. */
-const entriesUnder = (owner, kind, columns) =>
-  entriesWhere(
-    `class_id = ${owner}.class_id AND kind = '${kind}' AND key > ${owner}.id || '/' AND key < ${owner}.id || '0'`,
-    columns,
-  );
+/** Picks the entries of `kind` whose key is the id of `owner`, an assessment or a period, a slash and a student's id. */
+const under = (owner, kind) =>
+  `class_id = ${owner}.class_id AND kind = '${kind}' AND key > ${owner}.id || '/' AND key < ${owner}.id || '0'`;
 
 /** As a JSON array, the students who have no such entry that passes `test`. */
 const studentsWithout = (owner, kind, test) => `json((
   SELECT json_group_array(json(data)) FROM (
     SELECT id FROM students WHERE teacher_id = $teacher AND class_id = ${owner}.class_id
-    EXCEPT SELECT substr(key, length(${owner}.id) + 2) FROM ${entriesUnder(owner, kind, `key, ${test} AS passes`)} WHERE passes
+    EXCEPT SELECT substr(key, length(${owner}.id) + 2) FROM ${entriesWhere(under(owner, kind), `key, ${test} AS passes`)} WHERE passes
   ) CROSS JOIN students USING (id) WHERE teacher_id = $teacher AND class_id = ${owner}.class_id))`;
 
 const ASSESSMENTS = `
@@ -57,14 +55,19 @@ const ASSESSMENTS = `
   FROM assessment WHERE date < $today`;
 
 const SUBMISSIONS = `
-  WITH ${PERIODS}, ${ITS_ASSESSMENTS}
+  WITH ${PERIODS}
   SELECT json_object('classId', class_id, 'id', id,
-    'unsubmitted', ${studentsWithout('period', 'periodResult', `data ->> 'state' = 'submitted'`)},
-    'regraded', (SELECT min(updated_at) FROM ${entriesUnder('period', 'periodResult', 'updated_at')}) < (
-      SELECT max(max(
-        ${ofEntry('assessment.class_id', 'assessment', 'assessment.id', 'updated_at')},
-        (SELECT coalesce(max(updated_at), '') FROM ${entriesUnder('assessment', 'result', 'updated_at')})))
-      FROM assessment WHERE class_id = period.class_id AND period_id = period.id)) AS item
+    'unsubmitted', ${studentsWithout('period', 'periodResult', `data ->> 'state' = 'submitted'`)}) AS item
+  FROM period`;
+
+const GRADEBOOK = `
+  WITH ${PERIODS}, ${ITS_ASSESSMENTS}
+  SELECT json_object(
+    'classroom', json((SELECT json_set(${CLASS}, ${ROLL_AND_PERIODS})
+      FROM classes class WHERE teacher_id = $teacher AND id = period.class_id)),
+    'assessments', json((SELECT json_group_array(json(body)) FROM assessment)),
+    'results', json((SELECT json_group_array(${dataWhere(under('assessment', 'result'))}) FROM assessment)),
+    'periodResults', ${dataWhere(under('period', 'periodResult'))}) AS item
   FROM period`;
 
 /** Slots before today, as `{ classId, date, slot, lacks }`, where `lacks` is record, marks or content. */
@@ -73,8 +76,11 @@ export const siftLessons = (store, periods, today) => store.list(LESSONS, { peri
 /** Assessments dated before today, as `{ classId, id, title, date, ungraded }`, enrolled or not. */
 export const siftAssessments = (store, periods, today) => store.list(ASSESSMENTS, { periods, today });
 
-/**
- * The periods as `{ classId, id, unsubmitted, regraded }`. `regraded` is a hint: a grade or an assessment was
- * written later than one of the period's results.
- */
+/** The periods as `{ classId, id, unsubmitted }`: those with no record that says submitted, enrolled or not. */
 export const siftSubmissions = (store, periods, today) => store.list(SUBMISSIONS, { periods, today });
+
+/** What standingsOf takes, for one period alone. `classroom` is null if the class has just gone. */
+export async function readGradebook(store, period, today) {
+  const [gradebook] = await store.list(GRADEBOOK, { periods: [period], today });
+  return { ...gradebook, period, results: gradebook.results.flat() };
+}

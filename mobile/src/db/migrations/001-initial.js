@@ -71,7 +71,7 @@ export const initial = `
     data TEXT NOT NULL, ${LACKS},
     PRIMARY KEY (teacher_id, class_id, kind, key)
   );
-  CREATE INDEX record_outlines ON records (teacher_id, class_id, kind, key, lacks, updated_at);
+  CREATE INDEX record_outlines ON records (teacher_id, class_id, kind, key, lacks);
   CREATE INDEX records_unconfirmed ON records (teacher_id, class_id) WHERE unconfirmed = 1;
 
   CREATE TABLE edits (
