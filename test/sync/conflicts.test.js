@@ -26,6 +26,35 @@ scenario('two phones, same slot', async ({ phone, school, newPhone, assertSynced
   assert.deepEqual([line.outcome, line.className, line.key], ['conflict', 'Turma 101', mine.key]);
 });
 
+scenario('a conflict whose winner equals her data counts as ok', async (scene) => {
+  const { phone, newPhone, stack, assertSynced, writesTo } = scene;
+  const other = await newPhone('bruno');
+  await phone.save(mine);
+  await other.save(mine);
+  await other.sync();
+  await phone.sync();
+
+  const verdicts = await stack.database.query("select status from changes where teacher_id = 't1'");
+  assert.deepEqual(verdicts, [{ status: 'conflict' }]);
+  await assertSynced(phone, mine);
+  await assertConflicts(phone);
+  assert.equal((await phone.log())[0].outcome, 'ok');
+  assert.deepEqual(writesTo(mine), [mine.data]);
+});
+
+scenario('saved again from a form whose first save agreed with the winner', async (scene) => {
+  const { phone, newPhone, assertSynced } = scene;
+  const [form, other] = [await phone.openForm(mine), await newPhone('bruno')];
+  await form.save(theirs);
+  await other.save(theirs);
+  await other.sync();
+  await phone.sync();
+  await form.save(mine);
+  await phone.sync('save');
+  await assertSynced(phone, mine);
+  await assertConflicts(phone);
+});
+
 scenario('two teachers grade different students', { world: { assessments: [{}] } }, async (scene) => {
   const { phone, newPhone, assertSynced } = scene;
   const bruno = await newPhone('bruno');

@@ -5,7 +5,7 @@ import { deleteEdits, markEdits, readUnanswered, resave } from '../db/edits.js';
 import { putRecords } from '../db/held.js';
 import { groupKeyOf, groupsOf } from '../db/identity.js';
 import { appendLog, putConflictCopies } from '../db/log.js';
-import { withResends } from '../db/seen.js';
+import { noteResends, withResends } from '../db/seen.js';
 
 /** Null where there is nothing to act on, which leaves the edit pending. */
 function verdictOf(change, answer) {
@@ -26,7 +26,7 @@ function verdictOf(change, answer) {
   }
   // If the winner says just what she said, there is no difference to show her.
   const agreed = status === 'conflict' && record && sameJson(record.data, change.data);
-  return { change, record, status: agreed ? 'ok' : status };
+  return { change, record, agreed, status: agreed ? 'ok' : status };
 }
 
 function logLinesOf(verdicts) {
@@ -84,6 +84,12 @@ export async function applyAnswers(tx, changes, answers) {
     const records = group.map(({ record }) => record);
     await putRecords(tx, group[0].change.classId, records);
   }
+
+  // A form or draft based on her change has seen the winner, if that says the same.
+  const twins = verdicts
+    .filter(({ agreed }) => agreed)
+    .map(({ change, record }) => [change.changeId, record.rev]);
+  if (twins.length > 0) await noteResends(tx, twins);
 
   const changeIds = changes.map(({ changeId }) => changeId);
   const edits = new Map((await readUnanswered(tx, changeIds)).map((edit) => [edit.changeId, edit]));
