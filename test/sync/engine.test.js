@@ -36,6 +36,14 @@ scenario('an everyday sync is one HTTP request', { world: { classes: 14, lessons
   assert.deepEqual(phone.clock.waits(), []);
 });
 
+scenario('a first sync fetches the reference document once, on both sides', async ({ newPhone, school }) => {
+  const phone = await newPhone(null);
+  school.calls.length = 0;
+  await phone.signIn('bruno');
+  assert.equal(phone.network.requests.filter(({ path }) => path === '/sync/reference').length, 1);
+  assert.equal(school.calls.filter(({ call, status }) => call === 'reference' && status === 200).length, 1);
+});
+
 scenario('a first sync asks for records and reference data at once', async ({ newPhone }) => {
   const phone = await newPhone(null);
   const held = ['/sync/records', '/sync/reference'].map((path) => phone.network.holdAnswer({ path }));

@@ -42,6 +42,7 @@ export const clearUnusedCopies = (db, { sessionMs }) => query(db, CLEAR_UNUSED, 
 
 export function createReferenceCopies({ db, school, background, timing, clock }) {
   const classrooms = createClassrooms(db);
+  const firstFetches = new Map();
 
   async function fetchCopy(teacherId, held) {
     const startedAt = clock.elapsedMs();
@@ -63,6 +64,15 @@ export function createReferenceCopies({ db, school, background, timing, clock })
     return query(db, STORE, { ...checked, ...copy, json, packed }).then(() => copy);
   }
 
+  /** A new phone makes two requests at once, and each would bring the whole document. */
+  function fetchFirstCopy(teacherId) {
+    if (!firstFetches.has(teacherId)) {
+      const fetching = fetchCopy(teacherId, null).finally(() => firstFetches.delete(teacherId));
+      firstFetches.set(teacherId, fetching);
+    }
+    return firstFetches.get(teacherId);
+  }
+
   /** One teacher's reference for the span of a request or a delivery. `copy` is null until there is one. */
   function open(teacherId, copy, log) {
     let refreshing;
@@ -75,7 +85,7 @@ export function createReferenceCopies({ db, school, background, timing, clock })
       /** Asks the school system, once. In an outage the copy stays as it is. */
       refresh: () =>
         (refreshing ??= background.run(async () => {
-          reference.copy = await fetchCopy(teacherId, copy);
+          reference.copy = await (copy ? fetchCopy(teacherId, copy) : fetchFirstCopy(teacherId));
           reference.fresh = true;
         }, log)),
 
