@@ -5,9 +5,13 @@ import { noteRenamed } from './seen.js';
 const OF_CLASS = 'teacher_id = $teacher AND class_id = $classId';
 const UNCONFIRMED = `records INDEXED BY records_unconfirmed WHERE ${OF_CLASS} AND unconfirmed = 1`;
 
+// A replaced edit may have been accepted without her hearing so, and a restored server no longer knows its id.
+const KNOWN_BEFORE_RESET = `SELECT kind, key, rev, data FROM ${UNCONFIRMED}
+  UNION ALL SELECT kind, key, change_id, data FROM replaced_edits WHERE ${OF_CLASS} AND before_reset = 1`;
+
 export async function putRecords(tx, classId, records) {
   if (records.length === 0) return;
-  const beforeReset = await tx.all(`SELECT kind, key, rev, data FROM ${UNCONFIRMED}`, { classId });
+  const beforeReset = await tx.all(KNOWN_BEFORE_RESET, { classId });
   if (beforeReset.length > 0) await noteRenamed(tx, beforeReset, records);
 
   const rows = records.map(({ kind, key, rev, remoteId, updatedAt, data }) => {
@@ -27,8 +31,10 @@ export async function putRecords(tx, classId, records) {
 }
 
 /** Marks a class's records as unconfirmed, until `putRecords` stores each again. */
-export const doubtRecords = (tx, classId) =>
-  tx.run(`UPDATE records SET unconfirmed = 1 WHERE ${OF_CLASS}`, { classId });
+export async function doubtRecords(tx, classId) {
+  await tx.run(`UPDATE records SET unconfirmed = 1 WHERE ${OF_CLASS}`, { classId });
+  await tx.run(`UPDATE replaced_edits SET before_reset = 1 WHERE ${OF_CLASS}`, { classId });
+}
 
 export async function dropUnconfirmed(tx, classId) {
   const kinds = await tx.all(`SELECT DISTINCT kind FROM ${UNCONFIRMED}`, { classId });

@@ -10,12 +10,12 @@ export const noteResends = (tx, pairs) =>
     pairs,
   });
 
-/** A restored server sends again, under new revs, the records that its backup lacked. `held` are stored rows. */
-export function noteRenamed(tx, held, records) {
-  const before = new Map(held.map((row) => [`${row.kind} ${row.key}`, row]));
-  const pairs = records.flatMap(({ kind, key, rev, data }) => {
-    const old = before.get(`${kind} ${key}`);
-    return old && old.rev !== rev && sameJson(JSON.parse(old.data), data) ? [[old.rev, rev]] : [];
+/** A restored server sends again, under new revs, the records that its backup lacked. `known` are stored rows. */
+export function noteRenamed(tx, known, records) {
+  const arrived = new Map(records.map((record) => [`${record.kind} ${record.key}`, record]));
+  const pairs = known.flatMap(({ kind, key, rev, data }) => {
+    const now = arrived.get(`${kind} ${key}`);
+    return now && now.rev !== rev && sameJson(JSON.parse(data), now.data) ? [[rev, now.rev]] : [];
   });
   return noteResends(tx, pairs);
 }

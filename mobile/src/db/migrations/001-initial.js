@@ -86,6 +86,18 @@ export const initial = `
     UNIQUE (teacher_id, change_id)
   );
 
+  CREATE TABLE replaced_edits (
+    teacher_id TEXT NOT NULL, class_id TEXT NOT NULL, kind TEXT NOT NULL, key TEXT NOT NULL,
+    change_id TEXT NOT NULL, before_reset INTEGER NOT NULL DEFAULT 0, data TEXT NOT NULL,
+    PRIMARY KEY (teacher_id, class_id, kind, key, change_id),
+    FOREIGN KEY (teacher_id, class_id, kind, key) REFERENCES edits (teacher_id, class_id, kind, key)
+      ON DELETE CASCADE
+  );
+  CREATE TRIGGER keep_replaced_edit AFTER UPDATE OF data ON edits WHEN old.data <> new.data BEGIN
+    INSERT INTO replaced_edits (teacher_id, class_id, kind, key, change_id, data)
+    VALUES (old.teacher_id, old.class_id, old.kind, old.key, old.change_id, old.data);
+  END;
+
   CREATE TABLE resends (
     ${OWNER}, change_id TEXT NOT NULL, resent_as TEXT NOT NULL,
     PRIMARY KEY (teacher_id, change_id, resent_as)
