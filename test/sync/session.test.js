@@ -1,8 +1,8 @@
 // The session when a part of the device fails.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { readClasses } from '../../mobile/src/db/reference.js';
-import { assertShown, lesson, scenario } from './scene.js';
+import { assertConflicts, assertShown, lesson, scenario } from './scene.js';
 
 const mine = lesson('Fotossíntese');
 const statusOf = (phone) => phone.session.getState().status;
@@ -23,6 +23,27 @@ scenario(
     await assertSynced(phone, mine);
   },
 );
+
+scenario("a phone's old backup on a new phone asks her to sign in, and overwrites nothing", async (scene) => {
+  const { phone, newPhone, assertSynced, writesTo } = scene;
+  const [sent, outdated, latest] = [
+    lesson('Frações'),
+    lesson('Antes', { slot: 2 }),
+    lesson('Depois', { slot: 2 }),
+  ];
+  const restored = await newPhone(null);
+  await phone.save(sent, outdated);
+  phone.goOffline();
+  await phone.restart(() => restored.restart(() => copyFileSync(phone.file, restored.file)));
+  await phone.save(latest);
+  await phone.goOnline();
+
+  assert.equal(restored.session.getState().status, 'signedOut');
+  await restored.signIn();
+  await assertSynced(restored, sent, latest);
+  await assertConflicts(restored, [outdated, latest]);
+  assert.deepEqual([writesTo(sent), writesTo(latest)], [[sent.data], [latest.data]]);
+});
 
 scenario('a vault that cannot be written opens no earlier session', async ({ phone, assertSynced, t }) => {
   t.mock.method(phone.device.vault, 'write', broken);
