@@ -15,6 +15,9 @@ const MONTH_ABSENCE_PERCENT = 20;
 /** Or one missed double lesson would flag a student in the first week of every month. */
 const DAYS_BEFORE_WARNING = 3;
 
+/** What stands for the period in a class that has none. */
+const ANY_TIME = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
 const monthOf = (date) => date.slice(0, 7);
 
 /** The days on which a student has a mark, oldest first: `{ date, present, absent, justified, marked }`. */
@@ -91,7 +94,8 @@ function belowPass(rule, period, standing, today) {
 
 /**
  * A student's warnings for a period, the most urgent first. `lessons` is the data of the whole year's, since a
- * run or a month may begin before the period does; `standing` is the student's in it, or null.
+ * run or a month may begin before the period does; `standing` is the student's in it, or null. With no
+ * `period`, they are the whole year's attendance warnings.
  * - `{ kind: 'absenceRun', days, from, to }`
  * - `{ kind: 'lowAttendance', scope, percent }`, of the `period` or, failing that, of the `year` up to its end
  * - `{ kind: 'monthAbsences', months: [{ month, percent }] }`
@@ -99,12 +103,13 @@ function belowPass(rule, period, standing, today) {
  */
 export function warningsOf({ classroom: { rule }, student, period, lessons, standing, today }) {
   const days = attendanceByDay(student, lessons);
-  const inPeriod = days.filter(({ date }) => isInPeriod(period, date));
-  const inYear = days.filter(({ date }) => date <= period.endDate);
+  const span = period ?? ANY_TIME;
+  const inPeriod = days.filter(({ date }) => period && isInPeriod(period, date));
+  const inYear = days.filter(({ date }) => date <= span.endDate);
   return [
-    absenceRun(days, period),
+    absenceRun(days, span),
     lowAttendance(rule, inPeriod, 'period') ?? lowAttendance(rule, inYear, 'year'),
-    monthAbsences(days, period),
+    monthAbsences(days, span),
     belowPass(rule, period, standing, today),
   ].filter(Boolean);
 }
@@ -121,13 +126,18 @@ const URGENCY = Object.keys(GRAVITY);
 const byUrgency = ({ warnings: [a] }, { warnings: [b] }) =>
   URGENCY.indexOf(a.kind) - URGENCY.indexOf(b.kind) || GRAVITY[b.kind](b) - GRAVITY[a.kind](a);
 
-/** `[{ student, warnings }]` from a period's `standings`: the most urgent first, and nobody who has left. */
-export const needingAttention = ({ standings, ...context }) =>
-  standings
-    .filter(({ student }) => isEnrolledOn(student, [context.today, context.period.endDate].sort()[0]))
-    .map((standing) => {
-      const { student } = standing;
-      return { student, warnings: warningsOf({ ...context, student, standing }) };
-    })
+/**
+ * `[{ student, warnings }]` from a period's `standings`, or with no period from the whole roll: the most urgent
+ * first, and nobody who has left.
+ */
+export function needingAttention({ standings, ...context }) {
+  const { classroom, period, today } = context;
+  const listed = period
+    ? standings.map((standing) => ({ student: standing.student, standing }))
+    : classroom.students.map((student) => ({ student, standing: null }));
+  return listed
+    .filter(({ student }) => isEnrolledOn(student, [today, (period ?? ANY_TIME).endDate].sort()[0]))
+    .map(({ student, standing }) => ({ student, warnings: warningsOf({ ...context, student, standing }) }))
     .filter(({ warnings }) => warnings.length > 0)
     .sort((a, b) => byUrgency(a, b) || a.student.rollNumber - b.student.rollNumber);
+}

@@ -198,3 +198,21 @@ test('among equal warnings the lowest result comes first, then roll order', () =
     ['s3', 's1', 's2'],
   );
 });
+
+test("a class with no periods gets the year's attendance warnings", () => {
+  const classroom = {
+    ...aClassroom({ students: [aStudent(1), aStudent(2), aStudent(3, leftOn('2026-04-10'))] }),
+    periods: [],
+  };
+  const lessons = ['s2', 's3'].flatMap((id) => lessonsOf('P F F F F F P P', '2026-03-02', id));
+  assert.deepEqual(needingAttention({ classroom, period: null, lessons, today: TODAY }), [
+    {
+      student: classroom.students[1],
+      warnings: [
+        { kind: 'absenceRun', days: 5, from: '2026-03-03', to: '2026-03-09' },
+        { kind: 'lowAttendance', scope: 'year', percent: 37.5 },
+        { kind: 'monthAbsences', months: [{ month: '2026-03', percent: 62.5 }] },
+      ],
+    },
+  ]);
+});

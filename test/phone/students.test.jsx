@@ -1,4 +1,5 @@
 // A student's pages on the phone's own components, which refuse things that a browser lets pass, such as stray text.
+import { addDays, localDate } from '@caderneta/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { lessonRecord, marksFor } from '../../dev/sample/records.js';
@@ -33,5 +34,22 @@ test('she finds a student, justifies an absence and shares the PDF', async () =>
   await press('Ficha em PDF');
   await press(/Compartilhar PDF/);
   await waitFor(() => expect(decodeURI(shareAsync.mock.lastCall[0])).toMatch(/\/Cecília Prates-.*\.pdf$/));
+  expect(phone.reported()).toEqual([]);
+});
+
+test('a class with no periods warns of attendance on its home, its list and the student', async () => {
+  const records = [0, 1, 2, 3].map((back) =>
+    lessonRecord({ date: addDays(localDate(), -back), marks: marksFor(2, back > 0 && { s1: 'absent' }) }),
+  );
+  const phone = await newPhone({
+    ...smallWorld({ students: ['Cecília Prates', 'Davi Kuhn'], records }),
+    periods: [],
+  });
+  await phone.openSignedIn();
+  await press(/^Turma 101 · Matemática/);
+  await screen.findByText('Frequência de 25,0% no ano');
+  await press(/Alunos$/);
+  await press(/Cecília Prates.*25,0%.*aviso/);
+  await screen.findByText('Frequência de 25,0% no ano, abaixo de 75%');
   expect(phone.reported()).toEqual([]);
 });

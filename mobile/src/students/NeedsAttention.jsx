@@ -13,7 +13,7 @@ import { WarningLines } from './WarningLines.jsx';
 
 const SHOWN_AT_FIRST = 5;
 
-export function NeedsAttention({ rule, attention }) {
+export function NeedsAttention({ rule, period, attention }) {
   const { t } = useTexts();
   const [showingAll, setShowingAll] = useState(false);
   const count = attention.length;
@@ -25,7 +25,11 @@ export function NeedsAttention({ rule, attention }) {
       </Heading>
       <RowCard>
         {count === 0 && (
-          <Row icon="check-circle-outline" iconColor="good" title={t('students.attention.nobody')} />
+          <Row
+            icon="check-circle-outline"
+            iconColor="good"
+            title={t(period ? 'students.attention.nobody' : 'students.attention.nobodyInYear')}
+          />
         )}
         {shown.map(({ student, warnings }) => (
           <Row key={student.id} title={displayName(student)} onPress={() => openStudent(student)}>

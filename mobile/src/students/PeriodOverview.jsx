@@ -21,7 +21,6 @@ export function PeriodOverview({ classroom, children }) {
   const { t, format } = texts;
   const today = useToday();
   const { period, overview } = useOverview(classroom);
-  if (!period) return children;
   if (classroom.partial) {
     return (
       <>
@@ -32,17 +31,22 @@ export function PeriodOverview({ classroom, children }) {
   }
   return (
     <>
-      <Heading>{dotted(period.name, datesText(texts, period, today))}</Heading>
-      <Figures>
-        <Figure label={t('students.attendance')} value={overview && format.percent(overview.percent)} />
-        <Figure
-          label={t('students.period.lessons')}
-          value={
-            overview && t('students.period.recordedOf', { recorded: overview.recorded, due: overview.due })
-          }
-        />
-      </Figures>
-      {overview && <NeedsAttention rule={classroom.rule} attention={overview.attention} />}
+      {period && (
+        <>
+          <Heading>{dotted(period.name, datesText(texts, period, today))}</Heading>
+          <Figures>
+            <Figure label={t('students.attendance')} value={overview && format.percent(overview.percent)} />
+            <Figure
+              label={t('students.period.lessons')}
+              value={
+                overview &&
+                t('students.period.recordedOf', { recorded: overview.recorded, due: overview.due })
+              }
+            />
+          </Figures>
+        </>
+      )}
+      {overview && <NeedsAttention rule={classroom.rule} period={period} attention={overview.attention} />}
       {overview && children}
     </>
   );

@@ -22,10 +22,12 @@ export function Roll({ classroom }) {
   const today = useToday();
   const { period, overview } = useOverview(classroom);
   const { rule, students, partial } = classroom;
-  const lessons = overview?.lessons.filter(({ date }) => isInPeriod(period, date));
+  const lessons = overview?.lessons.filter(({ date }) => !period || isInPeriod(period, date));
   const count = students.filter((student) => isEnrolledOn(student, today)).length;
-  const column = period && !partial && (
-    <Text kind="small">{t('students.attendanceIn', { period: period.name })}</Text>
+  const column = !partial && (
+    <Text kind="small">
+      {period ? t('students.attendanceIn', { period: period.name }) : t('students.attendanceInYear')}
+    </Text>
   );
   return (
     <RollList

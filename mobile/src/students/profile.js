@@ -44,7 +44,7 @@ export function profileOf({ classroom, student, records, today }) {
   const period = currentPeriod(classroom, today);
   const current = periods.find((part) => part.period === period) ?? null;
   const listed = current?.standing ? [current.standing] : [];
-  const [flagged] = needingAttention({ classroom, period, lessons, standings: listed, today });
+  const [flagged] = needingAttention({ classroom: alone, period, lessons, standings: listed, today });
   const overrideNotes = periods
     .filter(({ standing }) => standing?.overrideNote)
     .map((part) => noteOf(part.period.id, part.standing.overrideNote, { period: part.period }));

@@ -7,15 +7,16 @@ import { readOverviewRecords } from './records.js';
 
 // It finds the period itself. Given the hook's own, React Compiler would work all this out again at every redraw.
 function overviewOf(records, classroom, today) {
-  const context = { ...records, classroom, period: currentPeriod(classroom, today), today };
+  const period = currentPeriod(classroom, today);
+  const context = { ...records, classroom, period, today };
   return {
-    ...periodFiguresOf(context),
+    ...(period && periodFiguresOf(context)),
     lessons: context.lessons,
-    attention: needingAttention({ ...context, standings: standingsOf(context) }),
+    attention: needingAttention({ ...context, standings: period && standingsOf(context) }),
   };
 }
 
-/** `overview` is null while it loads, with no period, and while part of the class's history is missing. */
+/** `overview` is null while it loads or part of the history is missing. With no period it has no figures. */
 export function useOverview(classroom) {
   const today = useToday();
   const period = currentPeriod(classroom, today);
@@ -27,6 +28,6 @@ export function useOverview(classroom) {
   }));
   // Also when the records are at hand, the screen's buttons are drawn before any sum is done.
   const records = useDeferredValue(latest, null);
-  const ready = period && !partial && records?.periodId === periodId;
+  const ready = records && !partial && records.periodId === periodId;
   return { period, overview: ready ? overviewOf(records, classroom, today) : null };
 }

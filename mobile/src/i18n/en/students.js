@@ -20,7 +20,12 @@ export const students = {
     'Warnings to pass on to the school. They count only this subject’s lessons; minimum attendance and the truancy notice (FICAI) count all subjects.',
   warnings_one: '{{count}} warning',
   warnings_other: '{{count}} warnings',
-  attention: { title: 'Needs attention', ofOne: 'Needs attention', nobody: 'No warnings in this period' },
+  attention: {
+    title: 'Needs attention',
+    ofOne: 'Needs attention',
+    nobody: 'No warnings in this period',
+    nobodyInYear: 'No warnings this year',
+  },
   period: {
     starts: 'starts on {{date}}',
     until: 'until {{date}}',

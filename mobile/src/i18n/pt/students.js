@@ -24,6 +24,7 @@ export const students = {
     title: 'Precisam de atenção',
     ofOne: 'Precisa de atenção',
     nobody: 'Nenhum aviso neste período',
+    nobodyInYear: 'Nenhum aviso neste ano',
   },
   period: {
     starts: 'começa em {{date}}',
