@@ -62,15 +62,7 @@ export async function setAside(tx, edits, unseen) {
   const partsOf = (copy) => [copy.classId, copy.kind, groupKeyOf(copy)];
   const lines = groupsOf(copies, partsOf).map((group) => {
     const [classId, kind, key] = partsOf(group[0]);
-    return {
-      outcome: 'conflict',
-      code: 'conflict',
-      params: { local: true },
-      classId,
-      kind,
-      key,
-      count: group.length,
-    };
+    return { outcome: 'conflict', code: 'conflict', classId, kind, key, count: group.length };
   });
   await appendLog(tx, lines);
 }

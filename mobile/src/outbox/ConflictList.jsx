@@ -1,4 +1,4 @@
-// Her copies of records that someone else changed first. Each opens its differences.
+// Her copies of records that another save changed first. Each opens its differences.
 import { router } from 'expo-router';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';

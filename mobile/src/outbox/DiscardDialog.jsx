@@ -2,8 +2,11 @@
 import { useTexts } from '../i18n/useTexts.js';
 import { Dialog } from '../ui/Dialog.jsx';
 
-/** `deletion` says that the work is only a deletion, so that nothing typed goes with it. */
-export function DiscardDialog({ deletion = false, onDiscard, onClose }) {
+/**
+ * `deletion` says that the work is only a deletion, so that nothing typed goes with it. `text` is for when what
+ * stays is not the school system's version.
+ */
+export function DiscardDialog({ deletion = false, text, onDiscard, onClose }) {
   const { t } = useTexts();
   const discard = () => {
     onClose();
@@ -12,7 +15,7 @@ export function DiscardDialog({ deletion = false, onDiscard, onClose }) {
   return (
     <Dialog
       title={t(deletion ? 'outbox.discardDeletionTitle' : 'outbox.discardTitle')}
-      text={t(deletion ? 'outbox.discardDeletionText' : 'outbox.discardText')}
+      text={text || t(deletion ? 'outbox.discardDeletionText' : 'outbox.discardText')}
       actions={[{ look: 'danger', label: t('common.discard'), onPress: discard }]}
       onClose={onClose}
     />

@@ -31,11 +31,13 @@ export async function withClassrooms(store, items, needsNames = () => true) {
 /** Conflict copies as she saved them, so one assessment's results are one group: `{ ...first copy, copies }`. */
 export async function readConflictGroups(store, classId) {
   const copies = await readConflicts(store, { classId });
-  return groupsOf(copies, (copy) => [copy.classId, copy.kind, copy.groupKey, copy.at]).map((group) => ({
-    ...group[0],
-    key: group[0].groupKey,
-    copies: group,
-  }));
+  return groupsOf(copies, (copy) => [copy.classId, copy.kind, copy.groupKey, copy.at, copy.local]).map(
+    (group) => ({
+      ...group[0],
+      key: group[0].groupKey,
+      copies: group,
+    }),
+  );
 }
 
 /** The copies that a form's `conflict` param stands for; none if it is absent or they have been settled. */

@@ -30,6 +30,7 @@ function Details({ group }) {
   const [asking, setAsking] = useState(false);
   const { copies } = group;
   const deletedBy = ['mine', 'theirs'].find((side) => copies.every((copy) => copy[side] === null));
+  const cause = group.local ? 'here' : 'elsewhere';
   const differences = differencesOf(texts, group);
   const keepTheirs = () =>
     write(
@@ -45,8 +46,8 @@ function Details({ group }) {
       <Page tabIndex={0}>
         <Notice
           icon="compare-horizontal"
-          title={t('outbox.conflict.title')}
-          text={t('outbox.conflict.text')}
+          title={t(`outbox.conflict.title.${cause}`)}
+          text={t(`outbox.conflict.text.${cause}`)}
         />
         {deletedBy && (
           <Notice tone="navy" icon="delete-outline" text={t(`outbox.conflict.deleted.${deletedBy}`)} />
@@ -83,6 +84,7 @@ function Details({ group }) {
       {asking && (
         <DiscardDialog
           deletion={deletedBy === 'mine'}
+          text={group.local && t('outbox.conflict.discardText')}
           onDiscard={keepTheirs}
           onClose={() => setAsking(false)}
         />

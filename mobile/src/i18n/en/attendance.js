@@ -38,7 +38,7 @@ export const attendance = {
   bring: 'Bring it to {{date}}',
   draftBlocked: 'What shows below is your draft: it has not been saved.',
   deletionInConflict:
-    'You had deleted this lesson, but it was changed elsewhere. This is the current version.',
+    'You had deleted this lesson, but it already had a newer version. This is the current version.',
   saved_one: 'Roll call saved.',
   saved_other: 'Roll call saved for {{count}} lessons.',
   move: 'Change date',

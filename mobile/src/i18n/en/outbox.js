@@ -86,8 +86,16 @@ export const outbox = {
   part: { computed: 'Computed: {{value}}', recovery: 'Recovery: {{value}}', override: 'Entered: {{value}}' },
   unlistedStudent: 'Student not on the list',
   conflict: {
-    title: 'This record already had a newer version',
-    text: 'It was changed elsewhere before your version arrived. The current version stands, unless you open your copy and save it.',
+    title: {
+      elsewhere: 'This record already had a newer version',
+      here: 'You had already saved another version',
+    },
+    text: {
+      elsewhere:
+        'It was changed elsewhere before your version arrived. The current version stands, unless you open your copy and save it.',
+      here: 'After starting this copy, you changed the same record on another screen of this phone. The current version stands, unless you open your copy and save it.',
+    },
+    discardText: 'This copy will be erased from this phone. The current version will stand.',
     deleted: {
       mine: 'You had deleted this record.',
       theirs: 'In the current version, this record is deleted.',

@@ -38,7 +38,7 @@ export const attendance = {
   bring: 'Trazer para {{date}}',
   draftBlocked: 'O que aparece abaixo é o seu rascunho: ele não foi salvo.',
   deletionInConflict:
-    'Você tinha excluído esta aula, mas ela foi alterada em outro lugar. Esta é a versão atual.',
+    'Você tinha excluído esta aula, mas ela já tinha uma versão mais nova. Esta é a versão atual.',
   saved_one: 'Chamada salva.',
   saved_other: 'Chamada salva em {{count}} aulas.',
   move: 'Mudar a data',

@@ -91,8 +91,16 @@ export const outbox = {
   },
   unlistedStudent: 'Aluno fora da lista',
   conflict: {
-    title: 'Este registro já tinha uma versão mais nova',
-    text: 'Ele foi alterado em outro lugar antes de a sua versão chegar. Vale a versão atual, a não ser que você abra a sua cópia e salve.',
+    title: {
+      elsewhere: 'Este registro já tinha uma versão mais nova',
+      here: 'Você já tinha salvado outra versão',
+    },
+    text: {
+      elsewhere:
+        'Ele foi alterado em outro lugar antes de a sua versão chegar. Vale a versão atual, a não ser que você abra a sua cópia e salve.',
+      here: 'Depois de começar esta cópia, você alterou o mesmo registro em outra tela deste aparelho. Vale a versão atual, a não ser que você abra a sua cópia e salve.',
+    },
+    discardText: 'Esta cópia será apagada deste aparelho. Fica valendo a versão atual.',
     deleted: {
       mine: 'Você tinha excluído este registro.',
       theirs: 'Na versão atual, este registro foi excluído.',
