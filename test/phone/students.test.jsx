@@ -49,7 +49,32 @@ test('a class with no periods warns of attendance on its home, its list and the 
   await press(/^Turma 101 · Matemática/);
   await screen.findByText('Frequência de 25,0% no ano');
   await press(/Alunos$/);
-  await press(/Cecília Prates.*25,0%.*aviso/);
+  await screen.findByText('25,0%');
+  await press(/^\d avisos?$/);
   await screen.findByText('Frequência de 25,0% no ano, abaixo de 75%');
   expect(phone.reported()).toEqual([]);
+});
+
+test('the dates of a justification outlive the app, and their draft goes with the save', async () => {
+  const month = addDays(localDate(), -40).slice(0, 7);
+  const records = ['absent', 'present', 'absent'].map((s1, n) =>
+    lessonRecord({ date: `${month}-1${n}`, marks: { s1 } }),
+  );
+  const phone = await newPhone(smallWorld({ students: ['Cecília Prates'], records }));
+  const drafts = () => phone.database.raw.all('SELECT body FROM drafts').map(({ body }) => JSON.parse(body));
+  await phone.openSignedIn();
+  await press(/^Turma 101 · Matemática/);
+  await press(/Alunos$/);
+  await press(/Cecília Prates/);
+  await press('Justificar faltas');
+  await press(/De 12/);
+  await press(/\b10 de /);
+  await waitFor(() => expect(drafts()).toEqual([{ from: `${month}-10`, to: `${month}-12` }]));
+
+  await phone.restart();
+  await press(/1.rascunho/);
+  await press(/Justificar faltas: Cecília Prates/);
+  await press('Justificar 2 faltas');
+  await screen.findByText('Pronto');
+  expect([drafts(), phone.reported()]).toEqual([[], []]);
 });

@@ -11,9 +11,13 @@ import {
   sampleWorld,
   smallWorld,
 } from '../../dev/sample/index.js';
+import { writeDraft } from '../../mobile/src/db/drafts.js';
 import { readClasses, readClassroom } from '../../mobile/src/db/reference.js';
+import { TEXTS } from '../../mobile/src/i18n/index.js';
 import { readPeriod, sheetOf } from '../../mobile/src/periods/sheet.js';
 import { readDay } from '../../mobile/src/today/readDay.js';
+import { draftFields } from '../../mobile/src/todo/draftFields.js';
+import { readWholeDraft } from '../../mobile/src/todo/drafts.js';
 import { readToDo } from '../../mobile/src/todo/readToDo.js';
 import { phoneIn, queriesOf } from './phone.js';
 
@@ -115,6 +119,18 @@ for (const [what, change] of Object.entries(UNSETTLING)) {
     assert.deepEqual([rows[0].state, await due()], ['draft', ['p2']]);
   });
 }
+
+test("a justification's draft names its student, and can still be read when the list has lost her", async (context) => {
+  const { api, phone, store } = await phoneIn(context, worldWith({ students: [{ socialName: 'Bia' }, {}] }));
+  const name = { classId: 'c1', form: 'justify', key: 's1' };
+  await writeDraft(store, name, { from: '2026-04-14', to: '2026-04-16' });
+  assert.deepEqual(await listed(store, 'draft', ['title', 'page']), ['Bia students/[studentId]/justify']);
+
+  api.world.students.shift();
+  await phone.sync();
+  const draft = await readWholeDraft(store, name, today);
+  assert.deepEqual([draft.obstacle, draftFields(TEXTS.pt, draft)[0].value], ['unlisted', '14/04 a 16/04']);
+});
 
 test('work unsent for over three days is one item, whatever its period', async (context) => {
   const { phone, store } = await phoneIn(context, worldWith({ classes: 2 }));

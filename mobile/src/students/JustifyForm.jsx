@@ -1,5 +1,7 @@
 // Before a justification: its dates, the lessons that will change, and those that cannot.
+import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
 import { useEntries } from '../data/reads.js';
+import { useDraft } from '../data/useDraft.js';
 import { useWrite } from '../data/useWrite.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { DateRange } from '../reports/DateRange.jsx';
@@ -13,18 +15,32 @@ import { AttendanceCalendar } from './AttendanceCalendar.jsx';
 import { planJustification, saveMarks } from './justifying.js';
 import { JustifyLessons } from './JustifyLessons.jsx';
 
-export function JustifyForm({ profile, range, onRange, onSaved }) {
+/** The form, which is also its draft, is `{ from, to }`. `onSaved` takes `{ range, saved }`. */
+export function JustifyForm({ profile, name, offered, restored, onSaved }) {
   const { t } = useTexts();
   const write = useWrite();
+  const draft = useDraft(name, offered, restored);
+  const range = draft.form;
   const entries = useEntries(profile.classroom.id, 'lesson', range);
   const { changes, blocked, edits } = planJustification(profile, entries ?? [], range);
   const count = changes.length;
   const listed = count + blocked.length;
+  const save = () =>
+    write(
+      (store) => saveMarks(store, edits, { dropDrafts: [name] }),
+      (saved) => onSaved({ range, saved }),
+    );
   return (
     <>
       <Page>
+        <RestoredDraftNotice draft={draft} />
         <Text color="quiet">{t('students.justify.lead')}</Text>
-        <DateRange range={range} onChange={onRange} Calendar={AttendanceCalendar} profile={profile} />
+        <DateRange
+          range={range}
+          onChange={(next) => draft.change(() => next)}
+          Calendar={AttendanceCalendar}
+          profile={profile}
+        />
         {!entries && <Spinner />}
         {entries && listed === 0 && (
           <EmptyState
@@ -55,11 +71,12 @@ export function JustifyForm({ profile, range, onRange, onSaved }) {
         {listed > 0 && <Text kind="small">{t('students.justify.onlyRecorded')}</Text>}
       </Page>
       <Footer>
+        <StorageNotice draft={draft} />
         <Button
           label={t('students.justify.confirm', { count })}
           disabled={count === 0}
           style={layout.grow}
-          onPress={() => write((store) => saveMarks(store, edits), onSaved)}
+          onPress={save}
         />
       </Footer>
     </>

@@ -3,6 +3,12 @@ import { justificationOf, remarkings } from '@caderneta/core';
 import { anySetAside, saveEdits } from '../db/edits.js';
 import { readEntries } from '../db/records.js';
 
+export const justifyDraftName = ({ classroom, student }) => ({
+  classId: classroom.id,
+  form: 'justify',
+  key: student.id,
+});
+
 const dataOf = (entries) => entries.map(({ data }) => data);
 
 /** Each is based on the entry that it was made from, so that it cannot overwrite what she has not seen. */
@@ -19,8 +25,8 @@ export function planJustification(context, entries, range) {
 }
 
 /** One transaction. Gives the edits that were saved: one that a later save overtook is a conflict copy instead. */
-export async function saveMarks(store, edits) {
-  const basedOns = await saveEdits(store, edits);
+export async function saveMarks(store, edits, also) {
+  const basedOns = await saveEdits(store, edits, also);
   return edits.filter((edit, index) => !anySetAside([edit], [basedOns[index]]));
 }
 

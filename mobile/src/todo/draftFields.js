@@ -46,6 +46,11 @@ const FIELDS = {
       const part = (name) => fields[name] && texts.t(`outbox.part.${name}`, { value: fields[name] });
       return dotted(part('recovery'), part('override'), fields.note);
     }),
+  justify({ t, format }, classroom, { from, to }, studentId) {
+    const dates = t('common.range', { from: format.day(from), to: format.day(to) });
+    return [studentField({ t }, classroom, studentId, dates)];
+  },
 };
 
-export const draftFields = (texts, { classroom, form, body }) => FIELDS[form](texts, classroom, body);
+export const draftFields = (texts, { classroom, form, key, body }) =>
+  FIELDS[form](texts, classroom, body, key);

@@ -1,5 +1,5 @@
 // Her drafts as To do items: what each is about, where it opens, and why it can no longer be saved.
-import { lessonDateProblem, periodById, periodOn, slotsOn } from '@caderneta/core';
+import { displayName, lessonDateProblem, periodById, periodOn, slotsOn } from '@caderneta/core';
 import { readDraft } from '../db/drafts.js';
 import { CLASS_NAME } from '../db/log.js';
 import { entriesWhere } from '../db/records.js';
@@ -14,6 +14,8 @@ const DRAFTS = `
     'slots', ${ofEachLesson('slot')}, 'dates', ${ofEachLesson('date')},
     'day', json((SELECT data FROM calendar_days
       WHERE teacher_id = $teacher AND class_id = draft.class_id AND date = draft.body ->> 'date')),
+    'student', json((SELECT data FROM students
+      WHERE teacher_id = $teacher AND class_id = draft.class_id AND id = draft.key)),
     'assessment', json((
       SELECT data FROM ${entriesWhere(`class_id = draft.class_id AND kind = 'assessment' AND key = draft.key`)}))
   ) AS item
@@ -59,6 +61,13 @@ const ofMonth = ({ key, dates }, row) => ({
   obstacle: dates.every((date) => periodOn(row, date)?.closed) ? 'periodClosed' : null,
 });
 
+const ofJustification = ({ key, student }) => ({
+  page: 'students/[studentId]/justify',
+  params: { studentId: key },
+  title: student && displayName(student),
+  obstacle: student ? null : 'unlisted',
+});
+
 // Copies go to other classes, so a closed period here does not stop them.
 const ofCopy = (of) => (draft, row) => {
   const { obstacle, ...item } = of('assessments/copy')(draft, row);
@@ -75,15 +84,16 @@ const FORMS = {
   copyPlan: ofCopy(ofPeriod),
   results: ofAssessment('assessments/[assessmentId]'),
   periodResults: ofPeriod('period-results'),
+  justify: ofJustification,
 };
 
 /**
  * Newest first. `page` and `params` open its form. `obstacle` is null, or one of unassigned, periodClosed,
- * calendarChanged and deleted.
+ * calendarChanged, deleted and unlisted.
  */
 export async function findDrafts(store, classes, today) {
   return (await store.list(DRAFTS)).map((draft) => {
-    const { day: _day, dates: _dates, assessment: _assessment, ...item } = draft;
+    const { day: _day, dates: _dates, assessment: _assessment, student: _student, ...item } = draft;
     const row = classes.find(({ id }) => id === draft.classId);
     return {
       kind: 'draft',

@@ -85,6 +85,7 @@ export const today = {
       copyPlan: 'Copy of the plan',
       results: 'Results',
       periodResults: 'Period results',
+      justify: 'Justify absences',
     },
     changedAt: 'Not saved yet · changed {{moment}}',
     obstacle: {
@@ -92,6 +93,7 @@ export const today = {
       periodClosed: 'The period was closed',
       calendarChanged: 'The calendar has changed',
       deleted: 'The assessment was deleted',
+      unlisted: 'The student is no longer on the class list',
     },
     stuck: 'This draft can no longer be saved. You can share it with the school office, or discard it.',
     gone: 'This draft has been saved or discarded',

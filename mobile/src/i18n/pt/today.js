@@ -85,6 +85,7 @@ export const today = {
       copyPlan: 'Cópia do plano',
       results: 'Resultados',
       periodResults: 'Resultados do período',
+      justify: 'Justificar faltas',
     },
     changedAt: 'Falta salvar · alterado em {{moment}}',
     obstacle: {
@@ -92,6 +93,7 @@ export const today = {
       periodClosed: 'O período foi fechado',
       calendarChanged: 'O calendário mudou',
       deleted: 'A avaliação foi excluída',
+      unlisted: 'O aluno não está mais na lista da turma',
     },
     stuck: 'Este rascunho não pode mais ser salvo. Você pode compartilhá-lo com a secretaria ou descartá-lo.',
     gone: 'Este rascunho já foi salvo ou descartado',
