@@ -140,3 +140,16 @@ scenario('backup lacks a rejection, and the old request arrives before "send aga
   await assertConflicts(phone);
   assert.deepEqual(writesTo(revised), [revised.data, revised.data]);
 });
+
+scenario('backup restored, and an old request brings back the rev that her edit lost for', async (scene) => {
+  const { phone, stack, assertSynced } = scene;
+  const lateRequest = await signIn(stack.server);
+  const restore = await loseAnswerThenEdit(scene);
+  await restore();
+  phone.network.loseAnswer();
+  await phone.sync();
+  await lateRequest.push(changesSent(phone)[0]);
+  await settle(phone);
+  await assertConflicts(phone);
+  await assertSynced(phone, revised);
+});

@@ -51,7 +51,7 @@ export async function openStore() {
         record: records[statusOf(change)],
       };
     });
-    await store.write((tx) => applyAnswers(tx, changes, answers));
+    await store.write((tx) => applyAnswers(tx, changes, { answers, classes: [] }));
   }
   return { sqlite, store, save, answer, reported };
 }

@@ -55,15 +55,21 @@ function conflictCopyOf({ change: { changeId, classId, kind, key, data }, record
   return { id: changeId, classId, kind, key, mine: data, theirs: record?.data ?? null };
 }
 
-/** Saves again each change that lost only to what she had seen, under a new rev. Resolves to the true conflicts. */
-async function retryFalseConflicts(tx, verdicts) {
+/**
+ * Saves again each change that lost only to what she had seen, and resolves to the true conflicts. It takes a rev
+ * learnt since or a reset, or a server that always answers `conflict` would be asked for ever.
+ */
+async function retryFalseConflicts(tx, verdicts, pages) {
   if (verdicts.length === 0) return verdicts;
   const changes = await withResends(
     tx,
     verdicts.map(({ change }) => change),
   );
   const isFalse = verdicts.map(({ change, record }, index) => {
-    return changes[index].basedOn.includes(record?.rev) && !change.basedOn.includes(record.rev);
+    const seen = changes[index].basedOn;
+    const learnt = seen.some((rev) => rev !== change.changeId && !change.basedOn.includes(rev));
+    const wasReset = pages.some(({ classId, reset }) => reset && classId === change.classId);
+    return seen.includes(record?.rev) && (learnt || wasReset);
   });
   await resave(
     tx,
@@ -74,7 +80,7 @@ async function retryFalseConflicts(tx, verdicts) {
 }
 
 /** Resolves to how many of the changes sent have no verdict yet. */
-export async function applyAnswers(tx, changes, answers) {
+export async function applyAnswers(tx, changes, { answers, classes: pages }) {
   if (changes.length === 0) return 0;
   const answerOf = new Map(answers.map((answer) => [answer.changeId, answer]));
   const verdicts = changes.map((change) => verdictOf(change, answerOf.get(change.changeId))).filter(Boolean);
@@ -97,7 +103,7 @@ export async function applyAnswers(tx, changes, answers) {
     verdicts.filter(({ change, status }) => status === wanted && edits.has(change.changeId)),
   );
 
-  const conflicts = await retryFalseConflicts(tx, beaten);
+  const conflicts = await retryFalseConflicts(tx, beaten, pages);
   const settled = [...ok, ...conflicts].map(({ change }) => change);
   await deleteEdits(tx, settled);
   await putConflictCopies(tx, conflicts.map(conflictCopyOf));

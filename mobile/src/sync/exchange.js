@@ -26,7 +26,7 @@ async function exchangeOnce({ store, api, call, onProgress }, changes, refresh) 
   await store.write(async (tx) => {
     const pages = await openPages(tx, news, asked);
     outcome.more ||= pages.length < news.length;
-    outcome.undecided = await applyAnswers(tx, changes, reply.answers);
+    outcome.undecided = await applyAnswers(tx, changes, reply);
     await applyPages(tx, pages, asked);
   });
   await onProgress();
