@@ -201,7 +201,7 @@ test('reading and saving in one class touch no row of another', async () => {
 
   const narrow =
     /\(teacher_id=\? AND (class_id|id|change_id)=\?|SCAN (\(subquery|json_each|entries|chain|save)/;
-  assert.ok(steps.some((step) => step.includes('key>? AND key<?')));
+  assert.ok(steps.some((step) => step.includes('class_id=? AND kind=?')));
   assert.deepEqual(
     steps.filter((step) => /^(SCAN|SEARCH)/.test(step) && !narrow.test(step)),
     [],

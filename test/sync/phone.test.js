@@ -53,7 +53,10 @@ scenario('another teacher signs in', { world: { classes: 2, lessons: 1 } }, asyn
   );
   assert.equal(await phone.entry(mine), null);
   assert.deepEqual(await phone.entries('c2', 'lesson'), []);
-  assert.deepEqual([await phone.unsent(), await readDrafts(phone.store), changesSent(phone)], [[], [], []]);
+  assert.deepEqual(
+    [await phone.unsent(), await readDrafts(phone.store, { classId: 'c1' }), changesSent(phone)],
+    [[], [], []],
+  );
   await phone.session.signOut();
 
   await phone.signIn('ana');

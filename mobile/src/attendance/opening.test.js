@@ -17,7 +17,7 @@ async function start(t, options) {
     readOpening(store, classroom, { date: localDate(), slots: [], ...choice }, randomUUID);
   const open = (...slots) => pick({ slots });
   const type = ({ name, saved }, update) => writeDraft(store, name, update(saved));
-  const drafts = async () => (await readDrafts(store)).map(({ body }) => body);
+  const drafts = async () => (await readDrafts(store, { classId: 'c1' })).map(({ body }) => body);
   async function save({ name, restored }, plan = savePlan(classroom, restored, [])) {
     await saveEdits(store, plan.edits, { ...plan, dropDrafts: [name] });
     await phone.sync();

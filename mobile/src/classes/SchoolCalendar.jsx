@@ -1,7 +1,6 @@
 // A class's calendar: its school days, its lesson days, and those whose lessons are recorded.
 import { hasRollCall, isSchoolDay, lessonKey, slotsOn } from '@caderneta/core';
-import { useRead } from '../data/reads.js';
-import { entriesWhere } from '../db/records.js';
+import { useEntries } from '../data/reads.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { MonthCalendar } from '../ui/MonthCalendar.jsx';
 
@@ -12,19 +11,10 @@ const LOOKS = {
   schoolDay: { tone: 'quiet' },
 };
 
-const MARKED = `SELECT json_array(key, lacks <> 'marks') AS item
-  FROM ${entriesWhere(`class_id = $classId AND kind = 'lesson'`, 'key, lacks')} WHERE lacks <> 'record'`;
-
-/** `[key, whether it has any mark]` for each of the class's lessons. */
-const useMarked = (classId) =>
-  useRead(['marked lessons', classId], { topics: ['lesson'], classId }, (store) =>
-    store.list(MARKED, { classId }),
-  );
-
-function kindOfDay(classroom, date, marked) {
+function kindOfDay(classroom, date, lessons) {
   const slots = slotsOn(classroom, date);
   if (slots.length === 0) return isSchoolDay(classroom, date) ? 'schoolDay' : 'dayOff';
-  const isTaken = (key) => marked.get(key) || (marked.has(key) && hasRollCall(classroom.students, { date }));
+  const isTaken = (key) => lessons.has(key) && hasRollCall(classroom.students, lessons.get(key));
   const recorded = slots.filter((slot) => isTaken(lessonKey(date, slot))).length;
   if (recorded === 0) return 'lessonDay';
   return recorded === slots.length ? 'recorded' : 'partlyRecorded';
@@ -33,12 +23,12 @@ function kindOfDay(classroom, date, marked) {
 /** Takes MonthCalendar's props, and spans the class's year unless `from` and `to` say otherwise. */
 export function SchoolCalendar({ classroom, ...calendar }) {
   const { t } = useTexts();
-  const marked = new Map(useMarked(classroom.id));
+  const lessons = new Map(useEntries(classroom.id, 'lesson')?.map(({ key, data }) => [key, data]));
   const dates = [calendar.date, ...Object.keys(classroom.days)].sort();
   const described = (kind) => ({ ...LOOKS[kind], label: t(`classes.day.${kind}`) });
 
   function describe(date) {
-    const day = described(kindOfDay(classroom, date, marked));
+    const day = described(kindOfDay(classroom, date, lessons));
     return { ...day, label: [day.label, classroom.days[date]?.label].filter(Boolean).join(', ') };
   }
 

@@ -2,26 +2,20 @@
 
 const ONE = 'teacher_id = $teacher AND class_id = $classId AND form = $form AND key = $key';
 
-/** The body as written, or null. */
-export async function readDraft(store, { classId, form, key }) {
-  const [body = null] = await store.list(`SELECT body AS item FROM drafts WHERE ${ONE}`, {
-    classId,
-    form,
-    key,
-  });
-  return body;
+const OF_CLASS = `
+  SELECT json_object('classId', class_id, 'form', form, 'key', key, 'body', json(body),
+    'updatedAt', updated_at) AS item
+  FROM drafts WHERE teacher_id = $teacher AND class_id = $classId ORDER BY updated_at DESC`;
+
+/** A class's `[{ classId, form, key, body, updatedAt }]`, newest first; `form` narrows the list. */
+export async function readDrafts(store, { classId, form }) {
+  const drafts = await store.recall('drafts', classId, (db) => db.list(OF_CLASS, { classId }));
+  return drafts.filter((draft) => !form || draft.form === form);
 }
 
-/** `[{ classId, form, key, body, updatedAt }]`, newest first; `classId` and `form` narrow the list. */
-export const readDrafts = (store, { classId, form } = {}) =>
-  store.list(
-    `SELECT json_object('classId', class_id, 'form', form, 'key', key, 'body', json(body),
-       'updatedAt', updated_at) AS item
-     FROM drafts
-     WHERE teacher_id = $teacher AND class_id = coalesce($classId, class_id) AND form = coalesce($form, form)
-     ORDER BY updated_at DESC`,
-    { classId, form },
-  );
+/** The body as written, or null. */
+export const readDraft = async (store, name) =>
+  (await readDrafts(store, name)).find(({ key }) => key === name.key)?.body ?? null;
 
 export const writeDraft = (store, { classId, form, key }, body) =>
   store.write(async (tx) => {

@@ -1,7 +1,6 @@
 // Reads entries: what the school system holds, with the teacher's unsent edit shown over it. A rejected deletion
 // is `undone`: it hides nothing.
-
-const AFTER_ANY_KEY = '\u{10FFFF}';
+import { KINDS } from '@caderneta/core';
 
 /** A row of the `entries` view as JSON. */
 export const ENTRY = `json_object(
@@ -30,22 +29,21 @@ export const entriesWhere = (condition, columns = 'key, data') => `(
 export const dataWhere = (condition) =>
   `json((SELECT '[' || coalesce(group_concat(data), '') || ']' FROM ${entriesWhere(condition)} WHERE data <> 'null'))`;
 
-const readRange = (store, range) =>
-  store.list(
-    `SELECT ${ENTRY} AS item FROM entries
-     WHERE teacher_id = $teacher AND class_id = $classId AND kind = $kind AND key BETWEEN $first AND $last
-     ORDER BY key`,
-    range,
-  );
+const OF_KIND = `SELECT ${ENTRY} AS item FROM entries
+  WHERE teacher_id = $teacher AND class_id = $classId AND kind = $kind ORDER BY key`;
+
+const readKind = (store, classId, kind) =>
+  store.recall(kind, classId, (db) => db.list(OF_KIND, { classId, kind }));
 
 /**
  * A class's entries of one kind in key order, deleted ones (`data: null`) included. `from` and `to` are
  * keys or their beginnings, and both are included: two dates give every lesson of those days and between.
  */
-export const readEntries = (store, classId, kind, { prefix = '', from = prefix, to = prefix } = {}) =>
-  readRange(store, { classId, kind, first: from, last: to + AFTER_ANY_KEY });
+export const readEntries = async (store, classId, kind, { prefix = '', from = prefix, to = prefix } = {}) =>
+  (await readKind(store, classId, kind)).filter(({ key }) => key >= from && (key < to || key.startsWith(to)));
 
-export async function readEntry(store, classId, kind, key) {
-  const [entry = null] = await readRange(store, { classId, kind, first: key, last: key });
-  return entry;
-}
+export const readEntry = async (store, classId, kind, key) =>
+  (await readKind(store, classId, kind)).find((entry) => entry.key === key) ?? null;
+
+export const readAllEntries = async (store, classId) =>
+  (await Promise.all(KINDS.map((kind) => readKind(store, classId, kind)))).flat();

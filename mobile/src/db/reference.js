@@ -37,19 +37,18 @@ function classroomOf({ students, periods, calendarDays = [], ...row }) {
   return classroomsOf({ ...named, classes: [row], students, periods, calendarDays })[0];
 }
 
-async function readOne(store, sql, classId) {
-  const [found] = await store.list(`${sql} WHERE teacher_id = $teacher AND id = $classId`, { classId });
+async function readOne(db, sql, classId) {
+  const [found] = await db.list(`${sql} WHERE teacher_id = $teacher AND id = $classId`, { classId });
   return found ? classroomOf(found) : null;
 }
 
+const CLASSROOM = `
+  SELECT json_set(${CLASS}, ${ROLL_AND_PERIODS}, '$.calendarDays', ${rowsOfClass('calendar_days')}) AS item
+  FROM classes class`;
+
 /** One class with all its reference data, or null if it is not assigned. */
 export const readClassroom = (store, classId) =>
-  readOne(
-    store,
-    `SELECT json_set(${CLASS}, ${ROLL_AND_PERIODS}, '$.calendarDays', ${rowsOfClass('calendar_days')}) AS item
-     FROM classes class`,
-    classId,
-  );
+  store.recall('reference', classId, (db) => readOne(db, CLASSROOM, classId));
 
 /**
  * What is kept of a class that is no longer assigned, to show the work left in it: a classroom with no

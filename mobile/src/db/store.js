@@ -32,16 +32,31 @@ function statementsOn(connection, teacherId) {
 
 export function createStore(database, teacherId, { newId, now, report }) {
   const { subscribe, notify } = createListeners(report);
+  const memory = new Map();
   let closed = false;
 
   /** Runs several reads with no write between them. */
   const read = (work) => database.enqueue((connection) => work(statementsOn(connection, teacherId)));
+
+  /**
+   * What `load(db)` gives, remembered until a write touches that topic in that class. It takes its turn like any
+   * read, so it is never older than the database. Callers share the value, and must not change it.
+   */
+  const recall = (topic, classId, load) =>
+    read(async (db) => {
+      const name = `${topic} ${classId}`;
+      if (!memory.has(name)) memory.set(name, await load(db));
+      return memory.get(name);
+    });
 
   /** One transaction. `work` must use only `tx`, and names what it changed with `tx.touch`. */
   async function write(work) {
     const topics = new Set();
     const classIds = new Set();
     function touch(topic, classId) {
+      // A class that is taken away loses its records too.
+      if (topic === 'reference') memory.clear();
+      else memory.delete(`${topic} ${classId}`);
       topics.add(topic);
       if (classId != null) classIds.add(classId);
     }
@@ -56,6 +71,7 @@ export function createStore(database, teacherId, { newId, now, report }) {
   return {
     teacherId,
     read,
+    recall,
     write,
     all: (sql, params) => read((db) => db.all(sql, params)),
     list: (sql, params) => read((db) => db.list(sql, params)),

@@ -1,7 +1,7 @@
 // What reports are made from: all of a class's records as she sees them, and which of them are not synced.
-import { compareText, KINDS, parseLessonKey } from '@caderneta/core';
+import { compareText, parseLessonKey } from '@caderneta/core';
 import { groupKeyOf } from '../db/identity.js';
-import { readEntries } from '../db/records.js';
+import { readAllEntries } from '../db/records.js';
 import { isInSpan } from './span.js';
 
 const LISTS = {
@@ -20,10 +20,7 @@ export function recordsOf(entries) {
   return { ...records, unsent: entries.filter(({ syncState }) => syncState !== 'synced') };
 }
 
-export async function readRecords(store, classId) {
-  const kinds = await Promise.all(KINDS.map((kind) => readEntries(store, classId, kind)));
-  return recordsOf(kinds.flat());
-}
+export const readRecords = async (store, classId) => recordsOf(await readAllEntries(store, classId));
 
 export const lessonsIn = ({ lessons }, span) => lessons.filter(({ date }) => isInSpan(span, date));
 

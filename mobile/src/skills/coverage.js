@@ -1,16 +1,14 @@
 // Which of a class's skills have been covered, and when.
 import { compareText } from '@caderneta/core';
+import { readEntries } from '../db/records.js';
 import { skillsOfCodes } from './search.js';
 
 /** `[{ kind, date, title, skills }]` for the lessons and assessments that name a skill. */
-export const readSkillUses = (store, classId) =>
-  store.list(
-    `SELECT json_object('kind', kind, 'date', data ->> 'date', 'title', data ->> 'title',
-       'skills', data -> 'skills') AS item
-     FROM entries WHERE teacher_id = $teacher AND class_id = $classId AND kind IN ('lesson', 'assessment')
-       AND json_array_length(data, '$.skills') > 0`,
-    { classId },
-  );
+export const readSkillUses = async (store, classId) =>
+  (await Promise.all(['lesson', 'assessment'].map((kind) => readEntries(store, classId, kind))))
+    .flat()
+    .filter(({ data }) => data?.skills?.length > 0)
+    .map(({ kind, data: { date, title = null, skills } }) => ({ kind, date, title, skills }));
 
 function stateOf(uses, today) {
   if (uses.length === 0) return 'left';

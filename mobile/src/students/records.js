@@ -1,46 +1,22 @@
-// Reads no more of a class's records than a screen needs: a year's contents and texts are most of its bytes.
+// One student's part of a class's records. Nothing of a classmate's is in it, so nothing of theirs can reach
+// the student's file.
+import { readAllEntries } from '../db/records.js';
 import { recordsOf } from '../reports/records.js';
 
-const entriesOf = (kind, { data = 'json(data)', where = 'true' } = {}) => `
-  SELECT json_object('kind', kind, 'syncState', sync_state, 'data', iif(data = 'null', NULL, ${data})) AS item
-  FROM entries WHERE teacher_id = $teacher AND class_id = $classId AND kind = '${kind}' AND ${where}`;
+const only = (studentId, byStudent) =>
+  Object.hasOwn(byStudent ?? {}, studentId) ? { [studentId]: byStudent[studentId] } : {};
 
-const lessonWith = (fields) => `json_object('date', data ->> 'date', 'slot', data ->> 'slot', ${fields})`;
+function ownPart(entry, studentId) {
+  const { kind, key, data } = entry;
+  if (kind === 'assessment') return entry;
+  if (kind === 'lesson') {
+    if (!data) return entry;
+    const { date, slot, marks, notes } = data;
+    return { ...entry, data: { date, slot, marks: only(studentId, marks), notes: only(studentId, notes) } };
+  }
+  // A deletion has only its key to say whose it was.
+  return (data ? data.studentId === studentId : key.endsWith(`/${studentId}`)) ? entry : [];
+}
 
-const read = async (store, selects, params) =>
-  recordsOf(await store.list(selects.join(' UNION ALL '), params));
-
-const IN_PERIOD = { where: `data ->> 'periodId' = $periodId` };
-
-const OVERVIEW = [
-  entriesOf('lesson', { data: lessonWith(`'marks', data -> 'marks'`) }),
-  entriesOf('assessment', IN_PERIOD),
-  entriesOf('periodResult', IN_PERIOD),
-  entriesOf('result', {
-    where: `data ->> 'assessmentId' IN
-      (SELECT id FROM assessments WHERE teacher_id = $teacher AND class_id = $classId AND period_id = $periodId)`,
-  }),
-];
-
-/** The whole year's marks, and one period's grades. */
-export const readOverviewRecords = (store, classId, periodId) => read(store, OVERVIEW, { classId, periodId });
-
-// Not by a JSON path, which an id with a dot or a quote would break.
-const ownPartOf = (field) => `'${field}', json((SELECT json_group_object(part.key, part.value)
-  FROM json_each(data, '$.${field}') part WHERE part.key = $studentId))`;
-
-// A deletion has only its key to say whose it was.
-const OWN = {
-  where: `coalesce(data ->> 'studentId' = $studentId, substr(key, -length($studentId) - 1) = '/' || $studentId)`,
-};
-
-const ONE_STUDENT = [
-  entriesOf('lesson', { data: lessonWith(`${ownPartOf('marks')}, ${ownPartOf('notes')}`) }),
-  entriesOf('assessment'),
-  entriesOf('result', OWN),
-  entriesOf('periodResult', OWN),
-];
-
-/** One student's year. Nothing of a classmate's is read, so nothing of theirs can reach the student's file. */
-export const readStudentRecords = (store, classId, studentId) =>
-  read(store, ONE_STUDENT, { classId, studentId });
+export const readStudentRecords = async (store, classId, studentId) =>
+  recordsOf((await readAllEntries(store, classId)).flatMap((entry) => ownPart(entry, studentId)));
