@@ -20,6 +20,7 @@ export const colors = {
   waitingSoft: '#FDF2D6',
   bad: '#B3261E',
   badSoft: '#FCE9E7',
+  ripple: 'rgba(18, 27, 43, 0.12)',
   scrim: 'rgba(18, 27, 43, 0.55)',
 };
 
@@ -65,8 +66,5 @@ export const paperTheme = {
     onSurfaceVariant: colors.quiet,
     outline: colors.outline,
     error: colors.bad,
-    inverseSurface: colors.text,
-    inverseOnSurface: colors.onNavy,
-    inversePrimary: colors.gold,
   },
 };

@@ -1,7 +1,6 @@
 // One assessment in the list: what it is, how far its grading is, and whether it has left the phone.
 import { gradingProgress } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openRecord } from '../outbox/openRecord.js';
@@ -13,6 +12,7 @@ import { IconButton } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Progress } from '../ui/Progress.jsx';
 import { Text } from '../ui/Text.jsx';
+import { Touchable } from '../ui/Touchable.jsx';
 import { gradingText, weightText } from './wording.js';
 
 /** `results` are the entries of its results, cleared ones too. */
@@ -30,33 +30,31 @@ export function AssessmentRow({ classroom, entry, results, hasDraft, today, onOp
   const rejection = entries.find((each) => each.rejection)?.rejection;
   return (
     <View>
-      <TouchableRipple role="button" onPress={() => openRecord(entry)} style={styles.row}>
-        <>
-          <View style={styles.names}>
-            <Text kind="strong">{data.title}</Text>
-            <Text kind="small">
-              {dotted(
-                format.weekdayAndDay(data.date),
-                data.instrument,
-                weightText(texts, classroom.rule, data),
-              )}
-            </Text>
+      <Touchable onPress={() => openRecord(entry)} style={styles.row}>
+        <View style={styles.names}>
+          <Text kind="strong">{data.title}</Text>
+          <Text kind="small">
+            {dotted(
+              format.weekdayAndDay(data.date),
+              data.instrument,
+              weightText(texts, classroom.rule, data),
+            )}
+          </Text>
+        </View>
+        {progress.graded > 0 && (
+          <View aria-hidden>
+            <Progress label={status} done={progress.graded} total={progress.gradable} />
           </View>
-          {progress.graded > 0 && (
-            <View aria-hidden>
-              <Progress label={status} done={progress.graded} total={progress.gradable} />
-            </View>
-          )}
-          <View style={layout.wrap}>
-            <Text kind="label" color="navy" style={layout.grow}>
-              {status}
-            </Text>
-            {hasDraft && <Badge tone="navy" icon="pencil-outline" label={t('grades.draft')} />}
-            <EntriesBadge entries={entries} />
-          </View>
-          {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
-        </>
-      </TouchableRipple>
+        )}
+        <View style={layout.wrap}>
+          <Text kind="label" color="navy" style={layout.grow}>
+            {status}
+          </Text>
+          {hasDraft && <Badge tone="navy" icon="pencil-outline" label={t('grades.draft')} />}
+          <EntriesBadge entries={entries} />
+        </View>
+        {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
+      </Touchable>
       <View style={styles.options}>
         <IconButton
           icon="dots-vertical"

@@ -1,7 +1,6 @@
 // A class's students in roll order, each with the period's attendance. The names do not wait for the figures.
 import { attendanceOf, isEnrolledOn, isInPeriod } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { StudentLine } from '../classes/StudentLine.jsx';
 import { enrolmentText } from '../classes/wording.js';
 import { useToday } from '../data/useClock.js';
@@ -13,6 +12,7 @@ import { Icon } from '../ui/Icon.jsx';
 import { RollList } from '../ui/RollList.jsx';
 import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
+import { Touchable } from '../ui/Touchable.jsx';
 import { openStudent } from './openStudent.js';
 import { useOverview } from './useOverview.js';
 import { WARNING_LOOKS } from './wording.js';
@@ -56,7 +56,7 @@ function RollLine({ student, today, percent, warnings }) {
   const { t, format } = texts;
   const away = !isEnrolledOn(student, today);
   return (
-    <TouchableRipple role="button" onPress={() => openStudent(student)}>
+    <Touchable onPress={() => openStudent(student)}>
       <StudentLine student={student} greyed={away} caption={away && enrolmentText(texts, student, today)}>
         <View style={styles.figures}>
           {percent !== undefined && <Text kind="label">{format.percent(percent)}</Text>}
@@ -69,7 +69,7 @@ function RollLine({ student, today, percent, warnings }) {
         </View>
         <Icon name="chevron-right" color="quiet" />
       </StudentLine>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,6 @@
 // One lesson or assessment in the timeline: its type, date, summary and sync state.
 import { countMarks, gradingProgress } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { presenceText, slotsText } from '../attendance/wording.js';
 import { gradingText } from '../grades/wording.js';
 import { dotted } from '../i18n/format.js';
@@ -13,6 +12,7 @@ import { space } from '../theme.js';
 import { Icon } from '../ui/Icon.jsx';
 import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
+import { Touchable } from '../ui/Touchable.jsx';
 
 const WORDING = {
   lesson: (texts, students, { data, slot }) => ({
@@ -43,26 +43,24 @@ export function TimelineRow({ classroom, item, today }) {
   const entries = [item, ...(item.results ?? [])];
   const rejection = entries.find((entry) => entry.rejection)?.rejection;
   return (
-    <TouchableRipple role="button" onPress={() => openRecord(item)} style={styles.row}>
-      <>
-        <View style={layout.wrap}>
-          <View style={[layout.line, layout.grow, layout.shrink]}>
-            <Icon name={icon} size={18} />
-            <Text kind="label" color="navy" style={layout.shrink}>
-              {dotted(type, texts.format.weekdayAndDay(item.date))}
-            </Text>
-          </View>
-          <EntriesBadge entries={entries} />
-        </View>
-        <Text kind="strong">{summary}</Text>
-        {detail ? (
-          <Text kind="small" numberOfLines={2}>
-            {detail}
+    <Touchable onPress={() => openRecord(item)} style={styles.row}>
+      <View style={layout.wrap}>
+        <View style={[layout.line, layout.grow, layout.shrink]}>
+          <Icon name={icon} size={18} />
+          <Text kind="label" color="navy" style={layout.shrink}>
+            {dotted(type, texts.format.weekdayAndDay(item.date))}
           </Text>
-        ) : null}
-        {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
-      </>
-    </TouchableRipple>
+        </View>
+        <EntriesBadge entries={entries} />
+      </View>
+      <Text kind="strong">{summary}</Text>
+      {detail ? (
+        <Text kind="small" numberOfLines={2}>
+          {detail}
+        </Text>
+      ) : null}
+      {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
+    </Touchable>
   );
 }
 

@@ -1,11 +1,11 @@
 // One class in the day. The whole row is one button, also where it wears the gold one.
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { Touchable } from '../ui/Touchable.jsx';
 import { stateOf, visitText } from './wording.js';
 
 const SIGNS = {
@@ -24,23 +24,21 @@ export function VisitRow({ visit, date, past, when }) {
   const state = stateOf(visit, past);
   const open = () => openClass(visit.classId, 'roll-call', { date, slots: visit.opens.join(',') });
   return (
-    <TouchableRipple role="button" onPress={open} style={styles.row}>
-      <>
-        <View style={styles.texts}>
-          <Text kind="strong">{visit.name}</Text>
-          <Text kind="small">{visitText(texts, visit, state, when)}</Text>
+    <Touchable onPress={open} style={styles.row}>
+      <View style={styles.texts}>
+        <Text kind="strong">{visit.name}</Text>
+        <Text kind="small">{visitText(texts, visit, state, when)}</Text>
+      </View>
+      {when ? (
+        <View style={styles.due}>
+          <Text kind="strong" maxFontSizeMultiplier={1.4} style={styles.dueLabel}>
+            {texts.t('attendance.take')}
+          </Text>
         </View>
-        {when ? (
-          <View style={styles.due}>
-            <Text kind="strong" maxFontSizeMultiplier={1.4} style={styles.dueLabel}>
-              {texts.t('attendance.take')}
-            </Text>
-          </View>
-        ) : (
-          <Icon {...SIGNS[state]} size={24} />
-        )}
-      </>
-    </TouchableRipple>
+      ) : (
+        <Icon {...SIGNS[state]} size={24} />
+      )}
+    </Touchable>
   );
 }
 

@@ -1,6 +1,5 @@
 // Buttons. Labels wrap instead of being cut, so they hold with large text.
-import { Pressable, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
@@ -34,7 +33,7 @@ export function Button({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={colors[ink]} aria-hidden />
+        <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} size={20} />
       )}

@@ -1,9 +1,9 @@
 // A line in a card: a title, a detail under it, and something at its end. With onPress it leads somewhere.
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { space } from '../theme.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
 
 export function Row({ icon, iconColor, title, detail, end, children, chevron = !end, onPress, ...props }) {
   const content = (
@@ -22,9 +22,9 @@ export function Row({ icon, iconColor, title, detail, end, children, chevron = !
   );
   if (!onPress) return content;
   return (
-    <TouchableRipple role="button" onPress={onPress} {...props}>
+    <Touchable onPress={onPress} {...props}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,6 @@
 // What a screen shows while it loads, and when it has nothing to show.
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, space } from '../theme.js';
 import { Icon } from './Icon.jsx';
@@ -18,7 +17,13 @@ export function Spinner() {
     return () => clearTimeout(timer);
   }, []);
   return slow ? (
-    <ActivityIndicator size="large" aria-label={t('common.loading')} style={styles.state} />
+    <ActivityIndicator
+      accessible
+      size="large"
+      color={colors.navy}
+      aria-label={t('common.loading')}
+      style={styles.state}
+    />
   ) : null;
 }
 

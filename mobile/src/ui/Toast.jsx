@@ -1,48 +1,56 @@
 // A brief message at the foot of the app, which can offer to undo what was just done.
 import { createContext, use, useEffect, useId, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../i18n/useTexts.js';
-import { fonts, sizes } from '../theme.js';
+import { colors, corners, sizes, space } from '../theme.js';
+import { Button } from './Button.jsx';
+import { layout } from './layout.js';
+import { Text } from './Text.jsx';
+
+const SHOWN_MS = { plain: 3500, withUndo: 8000 };
+const ABOVE_FOOTER = 84;
 
 const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
-  const { t } = useTexts();
   const [toast, setToast] = useState(null);
+  const { bottom } = useSafeAreaInsets();
+  const lifted = { marginBottom: bottom + ABOVE_FOOTER };
   return (
     <ToastContext value={setToast}>
       {children}
-      <AboveKeyboard>
-        {toast && (
-          <Snackbar
-            key={toast.shownAt}
-            visible
-            duration={toast.onUndo ? 8000 : 3500}
-            action={
-              toast.onUndo && { label: t('common.undo'), labelStyle: styles.undo, onPress: toast.onUndo }
-            }
-            onDismiss={() => setToast(null)}
-            // A plain message must not swallow a tap meant for the row beneath it.
-            pointerEvents={toast.onUndo ? 'auto' : 'none'}
-            wrapperStyle={styles.aboveFooter}
-          >
-            {toast.text}
-          </Snackbar>
-        )}
-      </AboveKeyboard>
+      {/* It stays mounted between toasts, or it would not hear of a keyboard that opened before one. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.overlay}>
+        <View aria-live="polite" style={[layout.column, styles.room, lifted]}>
+          {toast && <Message key={toast.shownAt} {...toast} onEnd={() => setToast(null)} />}
+        </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
-// It stays mounted between toasts, or it would not hear of a keyboard that opened before one.
-function AboveKeyboard({ children }) {
-  const { bottom } = useSafeAreaInsets();
+// Paper's Snackbar merges the whole theme in each of its parts, which took longer than the save that it reported.
+function Message({ text, onUndo, onEnd }) {
+  const { t } = useTexts();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(onEnd, onUndo ? SHOWN_MS.withUndo : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [text, onUndo, onEnd]);
+
+  function undo() {
+    onEnd();
+    onUndo();
+  }
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.overlay}>
-      <View style={styles.room}>{children}</View>
-    </KeyboardAvoidingView>
+    <View style={[styles.message, !onUndo && styles.untouchable]}>
+      <Text color="onNavy" style={styles.words}>
+        {text}
+      </Text>
+      {onUndo && <Button look="plain" color="gold" label={t('common.undo')} onPress={undo} />}
+    </View>
   );
 }
 
@@ -61,8 +69,25 @@ export function useToast() {
 const withoutOfferOf = (owner) => (toast) => (toast?.onUndo && toast.owner === owner ? null : toast);
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  room: { flex: 1, pointerEvents: 'box-none' },
-  aboveFooter: { bottom: 76, maxWidth: sizes.column, alignSelf: 'center' },
-  undo: { fontFamily: fonts.semibold },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  room: { paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.target,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.control,
+    backgroundColor: colors.text,
+  },
+  // A plain message must not swallow a tap meant for the row beneath it.
+  untouchable: { pointerEvents: 'none' },
+  words: { flex: 1, padding: space.sm },
 });
