@@ -13,6 +13,7 @@ import { StorageFailure } from './account/StorageFailure.jsx';
 import { SessionProvider, useSession } from './auth.jsx';
 import { DeviceContext } from './deviceParts.js';
 import { useStoredLanguage } from './i18n/language.js';
+import { loadAhead } from './loadAhead.js';
 import { paperTheme } from './theme.js';
 import { ToastProvider } from './ui/Toast.jsx';
 
@@ -42,8 +43,10 @@ function Started({ routes }) {
   const ready = (fontsLoaded || fontError !== null) && languageSet && status !== 'starting';
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
+    if (!ready) return undefined;
+    SplashScreen.hide();
+    return loadAhead(routes);
+  }, [ready, routes]);
 
   if (!ready) return null;
   return status === 'broken' ? <StorageFailure /> : <ExpoRoot context={routes} />;

@@ -3,6 +3,7 @@ import { agendaOf, isSchoolDay, slotsOn } from '@caderneta/core';
 import { View } from 'react-native';
 import { useEntries } from '../data/reads.js';
 import { useToday } from '../data/useClock.js';
+import { useReadAhead } from '../data/useReadAhead.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
@@ -16,6 +17,7 @@ export function TodaysSlots({ classroom }) {
   const { t } = useTexts();
   const today = useToday();
   const entries = useEntries(classroom.id, 'lesson', { prefix: today });
+  useReadAhead(classroom.id);
   const [visit] = agendaOf([{ ...classroom, lessons: (entries ?? []).map(({ data }) => data) }], today);
   return (
     <Card>

@@ -2,6 +2,7 @@
 import { addDays, dueRollCall } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { useTimeOfDay, useToday } from '../data/useClock.js';
+import { useReadAhead } from '../data/useReadAhead.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { Button, IconButton } from '../ui/Button.jsx';
@@ -18,6 +19,7 @@ export function Today({ day, onShow }) {
   const time = useTimeOfDay();
   const { date, visits, events, schoolDay, nextDate } = day;
   const due = date === today ? dueRollCall(visits, time) : null;
+  useReadAhead(due?.classId);
   return (
     <View role="region" aria-label={t('today.agenda')}>
       <DayStepper date={date} today={today} onShow={onShow} />

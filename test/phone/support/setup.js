@@ -5,6 +5,10 @@ import 'react-native-gesture-handler/jestSetup';
 // With a cold cache, Babel compiles React Native's lazy modules while a test is waiting for a screen.
 configure({ asyncUtilTimeout: 60_000 });
 
+// React Native has these, and its Jest preset does not.
+globalThis.requestIdleCallback = (call) => setTimeout(call);
+globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
+
 globalThis.expo.modules.ExpoKeepAwake = { activate: jest.fn(), deactivate: jest.fn() };
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
