@@ -1,6 +1,6 @@
 // Copying to other classes: parallel ones first, each with the copies that it would get.
 import { areParallel } from '@caderneta/core';
-import { Fragment, useDeferredValue, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { classTitle } from '../classes/wording.js';
 import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
@@ -16,27 +16,29 @@ import { ChoiceRow, Row } from '../ui/Row.jsx';
 import { Footer, Page } from '../ui/Screen.jsx';
 import { Spinner } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useDrawnRows } from '../ui/useDrawnRows.js';
 import { betterDayFor, targetsOf } from './copies.js';
 import { CopyLine, factsText } from './CopyLine.jsx';
 import { useCopies } from './useCopies.js';
 
-// About a screenful of classes and copies. The rest are drawn after the first paint.
+// About a screenful of classes and copies.
 const FIRST_LINES = 8;
 
 /** `source` is as planCopies takes it, with `period` when a whole plan is copied. `others` are class rows. */
 export function CopyForm({ source, others, opening }) {
+  const copying = useCopies(source, others, opening);
+  return copying.copies ? <Choices source={source} others={others} {...copying} /> : <Spinner />;
+}
+
+function Choices({ source, others, draft, ticked, copies, current, tick, mend, save }) {
   const { t } = useTexts();
   const today = useToday();
-  const { draft, ticked, copies, current, tick, mend, save } = useCopies(source, others, opening);
-  const firstPaint = useDeferredValue(!copies, true);
-  if (!copies) return <Spinner />;
-
   const parallel = others.filter((row) => areParallel(source.classroom, row));
   const lines = [...parallel, ...others.filter((row) => !parallel.includes(row))].flatMap((row) => [
     row,
     ...copies.filter(({ target }) => target.id === row.id),
   ]);
-  const drawn = firstPaint ? lines.slice(0, FIRST_LINES) : lines;
+  const drawn = useDrawnRows(lines, FIRST_LINES);
   const groups = {
     parallel: parallel.filter((row) => drawn.includes(row)),
     others: others.filter((row) => drawn.includes(row) && !parallel.includes(row)),

@@ -2,7 +2,7 @@
 import { areTwins, copyOf, copyProblems, nearestLessonDay, parseWeight, slotsOn } from '@caderneta/core';
 import { v5 as uuidV5 } from 'uuid';
 import { readDraft } from '../db/drafts.js';
-import { readEntries } from '../db/records.js';
+import { ENTRY } from '../db/records.js';
 import { CLASS, rowsOfClass } from '../db/reference.js';
 
 const COPY_NAMESPACE = 'b3a7e0d4-51c9-4f6a-8d12-7c40e95f2a68';
@@ -23,21 +23,25 @@ const SLOTS_BY_SCHOOL_DAY = `json((SELECT json_group_object(data ->> 'date', slo
  * its assessments' `entries`, deleted ones included.
  */
 export async function readTargets(store, classIds) {
-  const [rows, ...entries] = await Promise.all([
+  const [rows, entries] = await Promise.all([
     store.list(
       `SELECT json_set(${CLASS}, '$.periods', ${rowsOfClass('periods')}, '$.days', ${SLOTS_BY_SCHOOL_DAY}) AS item
        FROM classes class WHERE teacher_id = $teacher AND id IN (SELECT value FROM json_each($classIds))
        ORDER BY position`,
       { classIds },
     ),
-    ...classIds.map((classId) => readEntries(store, classId, 'assessment')),
+    store.list(
+      `SELECT ${ENTRY} AS item FROM entries
+       WHERE teacher_id = $teacher AND class_id IN (SELECT value FROM json_each($classIds)) AND kind = 'assessment'`,
+      { classIds },
+    ),
   ]);
   return rows.map((row) => ({
     ...row,
     days: Object.fromEntries(
       Object.entries(row.days).map(([date, slots]) => [date, { isSchoolDay: true, slots }]),
     ),
-    entries: entries[classIds.indexOf(row.id)],
+    entries: entries.filter(({ classId }) => classId === row.id),
   }));
 }
 
