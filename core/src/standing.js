@@ -109,6 +109,9 @@ export function standingsOf({ classroom, period, assessments, results, periodRes
   const plannedIds = new Set(planned.map(({ id }) => id));
   const given = results.filter((result) => plannedIds.has(result.assessmentId) && hasResult(result));
   const stored = periodResults.filter(({ periodId }) => periodId === period.id);
+  const storedOf = new Map(stored.map((data) => [data.studentId, data]));
+  const givenTo = new Map(given.map(({ studentId }) => [studentId, []]));
+  for (const result of given) givenTo.get(result.studentId).push(result);
   return studentsInRange(classroom.students, {
     from: period.startDate,
     to: period.endDate,
@@ -120,8 +123,8 @@ export function standingsOf({ classroom, period, assessments, results, periodRes
       classroom,
       student,
       assessments: planned,
-      results: given,
-      periodResult: stored.find(({ studentId }) => studentId === student.id),
+      results: givenTo.get(student.id) ?? [],
+      periodResult: storedOf.get(student.id),
     }),
   );
 }
