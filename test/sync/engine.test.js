@@ -4,6 +4,7 @@ import { addDays, LIMITS, localDate } from '@caderneta/core';
 import { assessmentId, assessmentRecord, resultRecord } from '../../dev/sample/index.js';
 import { TIME_OUTS } from '../../mobile/src/api.js';
 import { readClassroom } from '../../mobile/src/db/reference.js';
+import { AFTER_SAVE_MS } from '../../mobile/src/sync/engine.js';
 import { assertShown, IMPATIENT, lesson, scenario, syncUntil, until } from './scene.js';
 
 const mine = lesson('Bioma Pampa');
@@ -19,7 +20,7 @@ const alterReply = (phone, change, scope) =>
 scenario('an everyday sync is one HTTP request', { world: { classes: 14, lessons: 2 } }, async (scene) => {
   const { phone, assertSynced } = scene;
   await phone.save(mine);
-  phone.clock.advance(0);
+  phone.clock.advance(AFTER_SAVE_MS);
   await phone.idle();
   await assertSynced(phone, mine);
   await phone.restart();

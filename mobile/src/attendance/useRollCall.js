@@ -1,9 +1,9 @@
 // The open roll call: its form, what stops it from being saved, and what she can do to it.
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
 import {
   deletionPlan,
@@ -21,6 +21,7 @@ export function useRollCall(classroom, opening, entries) {
   const texts = useTexts();
   const today = useToday();
   const toast = useToast();
+  const leave = useLeave();
   const draft = useDraft(opening.name, opening.saved, opening.restored);
   const { form, change } = draft;
 
@@ -36,10 +37,12 @@ export function useRollCall(classroom, opening, entries) {
     toast(texts.t('attendance.allMarked'), { onUndo: () => change((latest) => ({ ...latest, lessons })) });
   }
 
+  const write = (fields) => change((latest) => ({ ...latest, ...fields }));
+
   async function finish(plan, message) {
     if (!(await draft.save(plan))) return;
     toast(texts.t(message, { count: form.lessons.length }));
-    goBack();
+    leave();
   }
 
   function save() {
@@ -54,7 +57,7 @@ export function useRollCall(classroom, opening, entries) {
     mark,
     markAllPresent,
     note: (studentId, text) => change((latest) => withNote(latest, studentId, text)),
-    write: (fields) => change((latest) => ({ ...latest, ...fields })),
+    write,
     save,
     remove: () => finish((latest) => deletionPlan(latest, entries), 'attendance.deleted'),
   };

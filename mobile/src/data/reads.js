@@ -1,10 +1,11 @@
 // How screens read the phone's database.
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useRoute } from 'expo-router';
 import { useId } from 'react';
 import { useSession } from '../auth.jsx';
 import { readEntries } from '../db/records.js';
 import { readClasses, readClassroom } from '../db/reference.js';
+import { isLeaving } from './readCache.js';
 
 /**
  * A live read: `read(store)` runs again when reference data or one of `topics` changes (in `classId`, if
@@ -14,10 +15,12 @@ import { readClasses, readClassroom } from '../db/reference.js';
 export function useRead(key, { topics = [], classId }, read) {
   const { store } = useSession();
   const focused = useIsFocused();
+  const screen = useRoute().key;
   return useQuery({
     queryKey: ['teacher', store?.teacherId, ...key],
     queryFn: () => read(store),
-    meta: { topics: ['reference', ...topics], classId },
+    meta: { topics: ['reference', ...topics], classId, screen },
+    notifyOnChangeProps: () => (isLeaving(screen) ? [] : ['data']),
     enabled: focused && Boolean(store),
     throwOnError: true,
   }).data;

@@ -3,10 +3,10 @@ import { periodById, sameJson, shapeProblem } from '@caderneta/core';
 import { useRef, useState } from 'react';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { goesAgain } from '../db/records.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
 import { SkillsField } from '../skills/SkillsField.jsx';
 import { Button } from '../ui/Button.jsx';
@@ -26,6 +26,8 @@ export function AssessmentEditor({ classroom, opening, entry }) {
   const texts = useTexts();
   const { t } = texts;
   const toast = useToast();
+  const leave = useLeave();
+  const leaveForList = useLeave(() => backToAssessments(classroom.id), 2);
   const page = useRef(null);
   const draft = useDraft(opening.name, opening.saved, opening.restored);
   const saveGrades = useGradesSave(classroom, draft);
@@ -54,7 +56,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
           const moved = form.periodId !== opening.saved.periodId;
           const period = periodById(classroom, form.periodId).name;
           toast(reopened ?? t(moved ? 'grades.form.moved' : 'grades.form.saved', { period }));
-          goBack();
+          leave();
         },
       );
     }
@@ -102,7 +104,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
           classroom={classroom}
           entry={{ ...entry, basedOn: form.basedOn }}
           conflictIds={form.conflictIds}
-          onDeleted={() => backToAssessments(classroom.id)}
+          onDeleted={leaveForList}
           onClose={() => setDeleting(false)}
         />
       )}

@@ -3,9 +3,9 @@ import { formOf, isNumeric } from '@caderneta/core';
 import { use, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { StorageNotice } from '../data/DraftNotices.jsx';
+import { useLeave } from '../data/useLeave.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { MoreMenu } from '../ui/MoreMenu.jsx';
@@ -23,6 +23,7 @@ import { weightText } from './wording.js';
 /** `entry` is the assessment's, and `entries` are its results as they stand now. */
 export function ResultsEntry({ classroom, entry, opening, entries }) {
   const texts = useTexts();
+  const leave = useLeave();
   const results = useResults({ classroom, entry, opening, entries });
   const [student, setStudent] = useState(null);
   const [asking, setAsking] = useState(null);
@@ -54,7 +55,7 @@ export function ResultsEntry({ classroom, entry, opening, entries }) {
         <FillDialog rule={rule} count={tally.blanks.length} onFill={fill} onClose={stopAsking} />
       )}
       {asking === 'delete' && (
-        <DeleteDialog classroom={classroom} entry={entry} onDeleted={goBack} onClose={stopAsking} />
+        <DeleteDialog classroom={classroom} entry={entry} onDeleted={leave} onClose={stopAsking} />
       )}
     </ResultsContext>
   );

@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { createContext, useState } from 'react';
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { classLink, goBack } from '../links.js';
+import { classLink } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
 import { cellOf, isEmpty, sheetOf, studentsOf, tallyOf, undone, withCells } from './resultsForm.js';
 import { startingForms } from './resultsOpening.js';
@@ -27,6 +28,7 @@ function useSheet(classroom, assessment, opening) {
 export function useResults({ classroom, entry, opening, entries }) {
   const { t } = useTexts();
   const toast = useToast();
+  const leave = useLeave();
   const today = useToday();
   const assessment = entry.data;
   const { sheet, saved, restored, outdated } = useSheet(classroom, assessment, opening);
@@ -55,14 +57,14 @@ export function useResults({ classroom, entry, opening, entries }) {
     toast(t(message, { count: studentIds.length }), { onUndo });
   }
 
-  const saveThen = (leave) =>
+  const saveThen = (goOn) =>
     saveGrades(
       (latest) => savePlan(sheet, latest, entries),
       ({ count, toFix }, reopened) => {
         const news = count > 0 ? (reopened ?? t('grades.saved', { count })) : null;
         if (toFix.length === 0) {
           toast(news);
-          leave();
+          goOn();
         } else {
           toast(null);
           setLastSave({ news, toFix });
@@ -96,7 +98,7 @@ export function useResults({ classroom, entry, opening, entries }) {
         '',
         'grades.cleared',
       ),
-    save: () => saveThen(goBack),
+    save: () => saveThen(leave),
     complete: () => saveThen(() => router.replace(periodLink)),
   };
 }

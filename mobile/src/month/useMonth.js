@@ -3,15 +3,16 @@ import { isEnrolledOn, sameJson } from '@caderneta/core';
 import { useState } from 'react';
 import { enrolmentText } from '../classes/wording.js';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
 import { MONTH, planOf, UNTOUCHED, withAllPresent, withMarksOf, withNextMark, without } from './form.js';
 
 export function useMonth({ classroom, month, restored, today }) {
   const texts = useTexts();
   const toast = useToast();
+  const leave = useLeave();
   const draft = useDraft({ classId: classroom.id, form: MONTH, key: month }, UNTOUCHED, restored);
   const [earlier, setEarlier] = useState([]);
   const { students } = classroom;
@@ -48,7 +49,7 @@ export function useMonth({ classroom, month, restored, today }) {
       partly ? `${saved} ${texts.format.day(stuck[0].date)}: ${problemText(texts, stuck[0].problem)}` : saved,
     );
     if (partly) setEarlier([]);
-    else goBack();
+    else leave();
   }
 
   return {

@@ -1,10 +1,10 @@
 // Why some records were rejected, with the ways on: send them again, or discard them.
 import { useState } from 'react';
+import { useLeave } from '../data/useLeave.js';
 import { useWrite } from '../data/useWrite.js';
 import { resendEdits, saveEdits } from '../db/edits.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { Notice } from '../ui/Notice.jsx';
 import { useToast } from '../ui/Toast.jsx';
 import { DiscardDialog } from './DiscardDialog.jsx';
@@ -19,6 +19,7 @@ export function RejectionNotice({ entries, rule, unsaved, actions = [] }) {
   const { t } = texts;
   const write = useWrite();
   const toast = useToast();
+  const leave = useLeave();
   const [asking, setAsking] = useState(false);
   const rejected = entries.filter((entry) => entry.rejection);
   if (rejected.length === 0) return null;
@@ -29,7 +30,7 @@ export function RejectionNotice({ entries, rule, unsaved, actions = [] }) {
       (store) => action(store, rejected),
       () => {
         toast(t(message));
-        goBack();
+        leave();
       },
     );
   const discard = (store) =>

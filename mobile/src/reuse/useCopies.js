@@ -4,8 +4,8 @@ import { areParallel } from '@caderneta/core';
 import { useState } from 'react';
 import { useRead } from '../data/reads.js';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { useToast } from '../ui/Toast.jsx';
 import { editsOfCopies, planCopies, readTargets, targetsOf } from './copies.js';
 
@@ -14,6 +14,7 @@ const AS_OFFERED = { ticks: {}, mends: {} };
 export function useCopies(source, others, opening) {
   const { t } = useTexts();
   const toast = useToast();
+  const leave = useLeave();
   const draft = useDraft(opening.name, AS_OFFERED, opening.restored);
   const { form, change } = draft;
   // Until all of a class's records have arrived, nobody can tell what it has already.
@@ -33,7 +34,7 @@ export function useCopies(source, others, opening) {
     const fitting = copies.filter(({ state }) => state === 'fits');
     if (!(await draft.save(() => ({ edits: editsOfCopies(fitting) })))) return;
     toast(t('reuse.copy.done', { count: targetsOf(fitting).length }));
-    goBack();
+    leave();
   }
 
   return {

@@ -7,6 +7,9 @@ import { synchronize } from './synchronize.js';
 
 export const BACK_OFF = { firstMs: 2_000, longestMs: 120_000 };
 
+// The screens' reads get ahead of the sync's in the queue, and she is on her way before it takes the processor.
+export const AFTER_SAVE_MS = 300;
+
 /** `marks` is the stored `{ ready, lastSyncAt }`; `onSynced(at)` is told of each sync that ends well. */
 export function createSync({ store, api, token, clock, report, marks, onSynced }) {
   const state = createObservable(
@@ -98,11 +101,10 @@ export function createSync({ store, api, token, clock, report, marks, onSynced }
     return running;
   }
 
-  // The sync starts a tick after a save, so that the screen's own reads get ahead of it in the queue.
   const unsubscribe = store.subscribe(({ topics }) => {
     if (!topics.includes('saved')) return;
     if (running) want('save');
-    else runAfter(0, 'save');
+    else runAfter(AFTER_SAVE_MS, 'save');
   });
 
   return {

@@ -6,10 +6,10 @@ import { slotsText } from '../attendance/wording.js';
 import { RestoredDraftNotice, StorageNotice } from '../data/DraftNotices.jsx';
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
+import { useLeave } from '../data/useLeave.js';
 import { capitalised, dotted } from '../i18n/format.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { Button } from '../ui/Button.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
@@ -24,6 +24,7 @@ export function ContentForm({ classroom, opening }) {
   const { t, format } = texts;
   const today = useToday();
   const toast = useToast();
+  const leave = useLeave();
   const draft = useDraft(opening.name, opening.saved, opening.restored);
   const { form } = draft;
   const count = form.lessons.length;
@@ -32,7 +33,7 @@ export function ContentForm({ classroom, opening }) {
   async function save() {
     if (!(await draft.save((latest) => ({ edits: contentEdits(classroom.id, latest) })))) return;
     toast(t('today.content.saved', { count }));
-    goBack();
+    leave();
   }
 
   return (

@@ -1,9 +1,9 @@
 // A draft that can no longer be saved: why, what it holds, and the ways to share or discard it.
 import { useState } from 'react';
+import { useLeave } from '../data/useLeave.js';
 import { useWrite } from '../data/useWrite.js';
 import { dropDraft } from '../db/drafts.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { goBack } from '../links.js';
 import { DiscardDialog } from '../outbox/DiscardDialog.jsx';
 import { ShareFieldsButton } from '../outbox/ShareRecordButton.jsx';
 import { Button } from '../ui/Button.jsx';
@@ -18,6 +18,7 @@ export function DraftDetails({ draft, title }) {
   const texts = useTexts();
   const { t } = texts;
   const write = useWrite();
+  const leave = useLeave();
   const [asking, setAsking] = useState(false);
   const fields = draftFields(texts, draft);
   return (
@@ -50,7 +51,7 @@ export function DraftDetails({ draft, title }) {
       </Footer>
       {asking && (
         <DiscardDialog
-          onDiscard={() => write((store) => dropDraft(store, draft), goBack)}
+          onDiscard={() => write((store) => dropDraft(store, draft), leave)}
           onClose={() => setAsking(false)}
         />
       )}

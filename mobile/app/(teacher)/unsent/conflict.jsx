@@ -1,9 +1,10 @@
 // A conflict: how her copy differs from the version that stood, and the choice between them.
 import { useState } from 'react';
+import { useLeave } from '../../../src/data/useLeave.js';
 import { useWrite } from '../../../src/data/useWrite.js';
 import { settleConflicts } from '../../../src/db/log.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
-import { goBack, useParams } from '../../../src/links.js';
+import { useParams } from '../../../src/links.js';
 import { Difference } from '../../../src/outbox/Difference.jsx';
 import { DiscardDialog } from '../../../src/outbox/DiscardDialog.jsx';
 import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
@@ -27,6 +28,7 @@ function Details({ group }) {
   const texts = useTexts();
   const { t } = texts;
   const write = useWrite();
+  const leave = useLeave();
   const [asking, setAsking] = useState(false);
   const { copies } = group;
   const deletedBy = ['mine', 'theirs'].find((side) => copies.every((copy) => copy[side] === null));
@@ -39,7 +41,7 @@ function Details({ group }) {
           store,
           copies.map(({ id }) => id),
         ),
-      goBack,
+      leave,
     );
   return (
     <>

@@ -1,9 +1,9 @@
 // One unsent record: why it is still here, what it holds, and what she can do with it.
 import { useState } from 'react';
+import { useLeave } from '../../../src/data/useLeave.js';
 import { useWrite } from '../../../src/data/useWrite.js';
 import { discardEdits } from '../../../src/db/edits.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
-import { goBack } from '../../../src/links.js';
 import { DiscardDialog } from '../../../src/outbox/DiscardDialog.jsx';
 import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
 import { isLocked } from '../../../src/outbox/locked.js';
@@ -28,6 +28,7 @@ function Details({ group }) {
   const texts = useTexts();
   const { t } = texts;
   const write = useWrite();
+  const leave = useLeave();
   const [asking, setAsking] = useState(false);
   const section = sectionOf(group);
   const datas = group.entries.map(({ data }) => data);
@@ -75,7 +76,7 @@ function Details({ group }) {
       )}
       {asking && (
         <DiscardDialog
-          onDiscard={() => write((store) => discardEdits(store, group.entries), goBack)}
+          onDiscard={() => write((store) => discardEdits(store, group.entries), leave)}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,0 +1,20 @@
+// The way out of a screen that has just written something.
+import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation, useRoute } from 'expo-router';
+import { goBack } from '../links.js';
+import { handOver } from './readCache.js';
+
+/**
+ * Gives `leave()`, which calls `go` once the screen below has read her change, so that it never comes back with
+ * the old figure. `depth` is how many screens down `go` may lead.
+ */
+export function useLeave(go = goBack, depth = 1) {
+  const cache = useQueryClient();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  return () => {
+    const below = navigation.getState().routes.slice(-1 - depth, -1);
+    // She may have gone back by herself meanwhile.
+    handOver(cache, { from: key, to: below.map((route) => route.key) }, () => navigation.isFocused() && go());
+  };
+}
