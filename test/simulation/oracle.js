@@ -67,7 +67,8 @@ export function createOracle(school) {
     for (const { theirs, ...mine } of copies) {
       if (mine.stamp === DELETED || theirs.stamp === DELETED) continue;
       const save = saves.find(same(mine));
-      if (![save, ...save.seen].some(same(theirs))) continue;
+      // Of a save that the backup lacked, only the phone can tell who had seen it, and not always.
+      if (saves.find(same(theirs))?.forgotten || ![save, ...save.seen].some(same(theirs))) continue;
       fail('false conflict', `${describe(mine)} lost to ${theirs.stamp}, which she had seen`);
     }
   }
