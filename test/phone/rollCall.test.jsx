@@ -110,7 +110,7 @@ describe('when a native call fails', () => {
     throw new Error('refused');
   };
   test.each([
-    ['SQLite cannot write', () => jest.spyOn(phone.database, 'runAsync')],
+    ['SQLite cannot write', () => jest.spyOn(phone.database, 'execute')],
     ['expo-crypto gives no id', () => randomUUID],
   ])('if %s, Save says so, keeps the marks and works the next time', async (_fault, nativeCall) => {
     await takeRollCall();

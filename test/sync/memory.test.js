@@ -20,7 +20,7 @@ const pull = (store, record) =>
 
 test('a class is read from the database once, and again only where it has changed', async (t) => {
   const { sqlite, store, save } = await openStore();
-  const queries = t.mock.method(sqlite, 'getFirstAsync');
+  const queries = t.mock.method(sqlite, 'execute');
   async function queriesToOpen() {
     queries.mock.resetCalls();
     await Promise.all([readClassroom(store, 'c1'), contentsIn(store), readDraft(store, draft)]);

@@ -76,7 +76,7 @@ scenario('sign-out works offline, and holds if the vault cannot be cleared', asy
 scenario('a sign-out that cannot remove her data leaves her signed in', async ({ phone, t }) => {
   phone.goOffline();
   await phone.save(mine);
-  t.mock.method(phone.sqlite, 'runAsync', broken, { times: 1 });
+  t.mock.method(phone.sqlite, 'execute', broken, { times: 1 });
   await assert.rejects(phone.session.signOut(), /broken part/);
   assert.equal(statusOf(phone), 'signedIn');
   await assertShown(phone, mine, { syncState: 'pending' });

@@ -12,7 +12,7 @@ export async function phoneIn(context, world, username = 'ana') {
 
 /** The queries that `work` runs, as `{ params, plan }`. */
 export async function queriesOf(context, { sqlite }, work) {
-  const spy = context.mock.method(sqlite, 'getFirstAsync');
+  const spy = context.mock.method(sqlite, 'execute');
   await work();
   const calls = spy.mock.calls.map((call) => call.arguments);
   spy.mock.restore();

@@ -2,6 +2,7 @@
 // overlapping transactions on a connection would commit or roll back together.
 import { initial } from './migrations/001-initial.js';
 import { createQueue } from './queue.js';
+import { keepStatements } from './statements.js';
 
 export const MIGRATIONS = [initial];
 
@@ -21,29 +22,30 @@ export class NewerFormatError extends Error {
 }
 
 async function inTransaction(connection, work) {
-  await connection.execAsync('BEGIN IMMEDIATE');
+  await connection.exec('BEGIN IMMEDIATE');
   try {
     const result = await work(connection);
-    await connection.execAsync('COMMIT');
+    await connection.exec('COMMIT');
     return result;
   } catch (error) {
     // After a full disk SQLite may have rolled back by itself. The savepoint then opens a transaction,
     // so that ROLLBACK cannot fail and hide the first error.
-    await connection.execAsync('SAVEPOINT failed; ROLLBACK');
+    await connection.exec('SAVEPOINT failed; ROLLBACK');
     throw error;
   }
 }
 
-/** Brings an expo-sqlite connection to the current format, and returns the queue in front of it. */
-export async function prepareDatabase(connection, migrations = MIGRATIONS) {
-  const { user_version: format } = await connection.getFirstAsync('PRAGMA user_version');
+/** Brings a database that expo-sqlite has opened to the current format, and returns the queue in front of it. */
+export async function prepareDatabase(opened, migrations = MIGRATIONS) {
+  const connection = keepStatements(opened);
+  const [{ user_version: format }] = await connection.all('PRAGMA user_version');
   if (format > migrations.length) {
     throw new NewerFormatError(`The database has format ${format}; this app knows ${migrations.length}.`);
   }
-  await connection.execAsync(SETTINGS);
+  await connection.exec(SETTINGS);
   for (let done = format; done < migrations.length; done += 1) {
     await inTransaction(connection, () =>
-      connection.execAsync(`${migrations[done]}; PRAGMA user_version = ${done + 1}`),
+      connection.exec(`${migrations[done]}; PRAGMA user_version = ${done + 1}`),
     );
   }
 

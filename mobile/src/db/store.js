@@ -16,15 +16,11 @@ function statementsOn(connection, teacherId) {
     return bound;
   }
   return {
-    all: (sql, params) => connection.getAllAsync(sql, bind(params)),
-    /** Resolves to the number of rows changed. */
-    run: async (sql, params) => (await connection.runAsync(sql, bind(params))).changes,
+    all: (sql, params) => connection.all(sql, bind(params)),
+    run: (sql, params) => connection.run(sql, bind(params)),
     /** Parses a query's one column, `item`. One JSON string crosses to JavaScript far quicker than rows. */
     async list(sql, params) {
-      const row = await connection.getFirstAsync(
-        `SELECT group_concat(item) AS items FROM (${sql})`,
-        bind(params),
-      );
+      const [row] = await connection.all(`SELECT group_concat(item) AS items FROM (${sql})`, bind(params));
       return JSON.parse(`[${row.items ?? ''}]`);
     },
   };

@@ -4,8 +4,8 @@ import { putCursors } from './held.js';
 /** Another teacher's rows stay as they are, for when she signs in again. */
 export const admitTeacher = (database, { id, networkId, name, sessionExpiresAt }) =>
   database.transaction(async (connection) => {
-    await connection.runAsync('UPDATE teachers SET signed_in = 0', []);
-    await connection.runAsync(
+    await connection.run('UPDATE teachers SET signed_in = 0');
+    await connection.run(
       `INSERT INTO teachers (id, network_id, name, session_expires_at, signed_in) VALUES (?, ?, ?, ?, 1)
        ON CONFLICT DO UPDATE SET network_id = excluded.network_id, name = excluded.name,
          session_expires_at = excluded.session_expires_at, signed_in = 1`,
@@ -13,21 +13,23 @@ export const admitTeacher = (database, { id, networkId, name, sessionExpiresAt }
     );
   });
 
-export const readSignedInTeacher = (database) =>
-  database.enqueue((connection) =>
-    connection.getFirstAsync(
+export async function readSignedInTeacher(database) {
+  const [teacher = null] = await database.enqueue((connection) =>
+    connection.all(
       `SELECT id, network_id AS networkId, name, session_expires_at AS sessionExpiresAt
        FROM teachers WHERE signed_in = 1`,
     ),
   );
+  return teacher;
+}
 
 /** Every other row of hers goes with this one. */
 export const removeTeacher = (database, id) =>
-  database.transaction((connection) => connection.runAsync('DELETE FROM teachers WHERE id = ?', [id]));
+  database.transaction((connection) => connection.run('DELETE FROM teachers WHERE id = ?', [id]));
 
 /** Deleted rows would otherwise linger in the write-ahead log. */
 export const eraseDeleted = (database) =>
-  database.enqueue((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+  database.enqueue((connection) => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
 
 const WITHOUT_CURSOR = `classes WHERE teacher_id = $teacher
   AND id NOT IN (SELECT class_id FROM cursors WHERE teacher_id = $teacher)`;
