@@ -13,6 +13,24 @@ function findChromium() {
   return found;
 }
 
+// Chromium reads only the last --disable-features, so this repeats what matters here of Playwright's own list.
+const DISABLED_FEATURES = [
+  // The address bar's popups are web pages, which each new window loads even when headless: two seconds of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These upset Playwright's navigation, input and closing of contexts.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'PaintHolding',
+  'DestroyProfileOnBrowserClose',
+  // These call other hosts.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = () => ({
   executablePath: findChromium(),
   args: [
@@ -22,6 +40,7 @@ export const launchOptions = () => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 });
 
