@@ -1,5 +1,5 @@
 // What the roll call opens with: which slots, what they hold, and any draft of them.
-import { lessonKey } from '@caderneta/core';
+import { lessonKey, sameJson } from '@caderneta/core';
 import { dropDraft, readDrafts, writeDraft } from '../db/drafts.js';
 import { readConflict } from '../db/log.js';
 import { readEntries, readEntry } from '../db/records.js';
@@ -38,9 +38,15 @@ async function fromMove({ store, classId, drafts }, form, key) {
   const isOfIt = ({ date, lessons, movedFrom }) =>
     lessons.length === 1 && (movedFrom?.key ?? lessonKey(date, lessons[0].slot)) === key;
   const draft = drafts.find(({ body }) => isOfIt(body));
-  const carried = ({ lessons: [{ marks, basedOn }], movedFrom = { ...entry, basedOn }, ...words }) => ({
-    ...filledFrom(form, { ...words, marks }),
-    movedFrom,
+  // Only the rejected edit that she saw may simply be dropped. Anything later is deleted, and so checked against that.
+  const asSeen = ({ basedOn }) => ({
+    ...entry,
+    basedOn,
+    rejection: sameJson(basedOn, entry.basedOn) ? entry.rejection : null,
+  });
+  const carried = ({ lessons: [lesson], movedFrom = lesson, ...words }) => ({
+    ...filledFrom(form, { ...words, marks: lesson.marks }),
+    movedFrom: asSeen(movedFrom),
   });
   return {
     key: draft?.key,

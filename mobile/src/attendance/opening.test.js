@@ -6,7 +6,7 @@ import { addDays, localDate } from '@caderneta/core';
 import { lessonRecord, marksFor, smallWorld } from '../../../dev/sample/index.js';
 import { standInPhone } from '../../../test/support/standInPhone.js';
 import { readDrafts, writeDraft } from '../db/drafts.js';
-import { anySetAside, discardEdits, saveEdits } from '../db/edits.js';
+import { anySetAside, discardEdits, resendEdits, saveEdits } from '../db/edits.js';
 import { deletionPlan, editsOf, savePlan, slotsOfForm, withMark, withNote } from './form.js';
 import { readOpening } from './opening.js';
 
@@ -152,6 +152,34 @@ test('a move left as a draft sees that its new slot has been recorded since', as
   const later = lessonRecord({ slot: 2, content: 'Depois' });
   await phone.save(later);
   assert.deepEqual((await open(2)).restored.lessons[0].saved, later.data);
+});
+
+test('a move left as a draft deletes a rejected lesson that has been accepted since', async (t) => {
+  const lesson = lessonRecord();
+  const { server, phone, pick, open, type, save } = await start(t);
+  const relent = server.reject(lesson, 'no');
+  await phone.save(lesson);
+  await phone.sync();
+  await type(await pick({ slots: [2], move: lesson.key }), (form) => ({ ...form, content: 'Frações' }));
+  relent();
+  await resendEdits(phone.store, [lesson]);
+  await phone.sync();
+  await save(await open(2));
+  const moved = lessonRecord({ slot: 2, content: 'Frações' });
+  assert.deepEqual([server.record(lesson).data, server.record(moved).data], [null, moved.data]);
+});
+
+test('a move left as a draft does not drop what she has saved in the rejected lesson since', async (t) => {
+  const lesson = lessonRecord();
+  const { server, phone, pick, open, type, save } = await start(t);
+  server.reject(lesson, 'no');
+  await phone.save(lesson);
+  await phone.sync();
+  await type(await pick({ slots: [2], move: lesson.key }), (form) => ({ ...form, content: 'Frações' }));
+  await phone.save(lessonRecord({ content: 'Depois' }));
+  await phone.sync();
+  await save(await open(2));
+  assert.equal((await phone.entry(lesson))?.data.content, 'Depois');
 });
 
 test('a draft over a rejected lesson that was then discarded is a new lesson, not an outdated one', async (t) => {
