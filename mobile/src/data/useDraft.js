@@ -8,6 +8,7 @@ import { anySetAside, saveEdits } from '../db/edits.js';
 import { useDevice } from '../deviceParts.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { useToast } from '../ui/Toast.jsx';
+import { useLeave } from './useLeave.js';
 
 /**
  * `name` is the draft's `{ classId, form, key }`, `saved` the form as the records have it, and `restored`
@@ -19,9 +20,10 @@ export function useDraft(name, saved, restored = null) {
   const { crashes } = useDevice();
   const { t } = useTexts();
   const toast = useToast();
+  const leaveForUnsent = useLeave(() => router.replace('/unsent'), 0);
   const [form, setForm] = useState(restored ?? saved);
   const [status, setStatus] = useState(restored ? 'kept' : 'clean');
-  const now = useRef({ form: restored ?? saved, saved, saving: false });
+  const now = useRef({ form: restored ?? saved, saved, saving: false, finished: false });
 
   function fail(how, error) {
     crashes.report(error);
@@ -30,6 +32,8 @@ export function useDraft(name, saved, restored = null) {
 
   /** `update` takes the latest form and gives the next. */
   function change(update) {
+    // It would show for a moment, and be in neither the save nor a draft.
+    if (now.current.finished) return;
     const next = update(now.current.form);
     now.current.form = next;
     setForm(next);
@@ -45,22 +49,22 @@ export function useDraft(name, saved, restored = null) {
   /**
    * `plan(form)` gives `{ edits, discard?, settleConflicts?, rebase?, savedForm? }`. A form that stays open
    * gives `rebase(form, basedOns)`, which puts each edit's next basedOn into a form; without it the form is
-   * finished, and ignores a second Save. `savedForm` is for a save that leaves something out, such as a bad
-   * grade: the form as the records will have it. Resolves to whether it was saved.
+   * finished, and takes no more changes or saves. `savedForm` is for a save that leaves something out, such as
+   * a bad grade: the form as the records will have it. Resolves to whether it was saved.
    */
   function save(plan) {
     if (now.current.saving) return Promise.resolve(false);
     const { edits, rebase, savedForm: partial, ...also } = plan(now.current.form);
     const savedForm = partial ?? now.current.form;
     const dropDrafts = sameJson(savedForm, now.current.form) ? [name] : [];
-    now.current.saving = true;
+    Object.assign(now.current, { saving: true, finished: !rebase });
     setStatus('saving');
     return saveEdits(store, edits, { ...also, dropDrafts }).then(
       (basedOns) => {
         // An old draft met a later save on this phone. That one stands, and she must not read "saved".
         if (anySetAside(edits, basedOns)) {
           toast(t('outbox.conflict.onSave'));
-          router.replace('/unsent');
+          leaveForUnsent();
           return false;
         }
         if (!rebase) return true;
@@ -69,7 +73,7 @@ export function useDraft(name, saved, restored = null) {
         return true;
       },
       (error) => {
-        now.current.saving = false;
+        Object.assign(now.current, { saving: false, finished: false });
         fail('saveFailed', error);
         return false;
       },

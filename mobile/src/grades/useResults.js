@@ -77,6 +77,7 @@ export function useResults({ classroom, entry, opening, entries }) {
     periodId: assessment.periodId,
     complete: '1',
   });
+  const leaveForPeriod = useLeave(() => router.replace(periodLink), 0);
   return {
     sheet,
     students,
@@ -99,6 +100,6 @@ export function useResults({ classroom, entry, opening, entries }) {
         'grades.cleared',
       ),
     save: () => saveThen(leave),
-    complete: () => saveThen(() => router.replace(periodLink)),
+    complete: () => saveThen(leaveForPeriod),
   };
 }
