@@ -29,7 +29,7 @@ export function formFor(students, date, slots, entries) {
     const saved = entry?.data ?? null;
     return { slot, basedOn: entry?.basedOn ?? [], saved, marks: startingMarks(students, date, saved) };
   });
-  return { date, ...wordsOf(lessons[0].saved), lessons };
+  return { date, ...wordsOf(lessons[0]?.saved), lessons };
 }
 
 export const slotsOfForm = (form) => form.lessons.map(({ slot }) => slot);

@@ -57,6 +57,21 @@ test('a draft follows her into a wider choice of slots, but not into another slo
   assert.deepEqual(slotsOfForm((await open()).restored), [1, 2]);
 });
 
+test('her marks stay behind when she picks a holiday, or a day that is all recorded', async (t) => {
+  const [holiday, recorded] = [-1, -2].map((days) => addDays(localDate(), days));
+  const { open, pick, leaveDraft } = await start(t, {
+    slots: 1,
+    days: { [holiday]: { isSchoolDay: false } },
+    records: [lessonRecord({ date: recorded })],
+  });
+  await leaveDraft(1);
+  const { name } = await open(1);
+  for (const date of [holiday, recorded]) {
+    const { leftBehind } = await pick({ date, from: name.key });
+    assert.deepEqual(leftBehind, { date: localDate(), name, here: null });
+  }
+});
+
 test('a restored draft does not overwrite a lesson that arrived after it began', async (t) => {
   const { server, phone, classroom, open, leaveDraft } = await start(t);
   await leaveDraft(1);
