@@ -1,8 +1,8 @@
 // A deletion is a record like any other, and an assessment and its results depend on each other.
 import assert from 'node:assert/strict';
 import { assessmentRecord, resultRecord } from '../../dev/sample/index.js';
-import { removalOf } from '../../mobile/src/attendance/form.js';
 import { discardEdits, resendEdits, saveEdits } from '../../mobile/src/db/edits.js';
+import { removalOf } from '../../mobile/src/db/records.js';
 import { assertConflicts, assertRejected, changesSent, deleted, scenario } from './scene.js';
 
 const assessment = assessmentRecord();

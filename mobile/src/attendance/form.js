@@ -14,7 +14,7 @@ import {
   sameJson,
   startingMarks,
 } from '@caderneta/core';
-import { goesAgain } from '../db/records.js';
+import { goesAgain, removalOf } from '../db/records.js';
 
 export const wordsOf = (lesson) => ({
   content: lesson?.content ?? '',
@@ -128,10 +128,3 @@ export const deletionPlan = (form, entries) =>
         .map((entry) => removalOf({ ...entry, basedOn })),
     ),
   );
-
-/** A record that the school system refused and never held has nothing to delete there: its edit is dropped. */
-export function removalOf({ classId, kind, key, basedOn, rejection }) {
-  return rejection && !rejection.held
-    ? { edits: [], discard: [{ classId, kind, key }] }
-    : { edits: [{ classId, kind, key, basedOn, data: null }], discard: [] };
-}

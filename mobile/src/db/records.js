@@ -14,6 +14,13 @@ export const isUndeleted = (entry) => Boolean(entry?.data && entry.rejection?.de
 /** Whether Save sends an entry again although she has not changed it. */
 export const goesAgain = (entry) => Boolean(entry?.rejection) && !isUndeleted(entry);
 
+/** A record that the school system refused and never held has nothing to delete there: its edit is dropped. */
+export function removalOf({ classId, kind, key, basedOn, rejection }) {
+  return rejection && !rejection.held
+    ? { edits: [], discard: [{ classId, kind, key }] }
+    : { edits: [{ classId, kind, key, basedOn, data: null }], discard: [] };
+}
+
 /**
  * A subquery of `columns` for the entries that meet a condition on class, kind and key. Use it where
  * the condition names an outer query's columns: given those, the `entries` view reads every record of hers.

@@ -1,7 +1,6 @@
 // What Save makes of the results form. A bad grade stays in the draft, and does not hold back the others.
 import { checkChange, resultData, resultKey } from '@caderneta/core';
-import { removalOf } from '../attendance/form.js';
-import { goesAgain } from '../db/records.js';
+import { goesAgain, removalOf } from '../db/records.js';
 import { cellOf, matches, readCell, studentIdOf, typedAs, withCells } from './resultsForm.js';
 
 function checked({ classroom, assessment }, studentId, { basedOn, saved }, data) {

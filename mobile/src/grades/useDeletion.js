@@ -1,9 +1,9 @@
 // Deleting an assessment, which is allowed only while it has no results.
 import { checkChange } from '@caderneta/core';
-import { removalOf } from '../attendance/form.js';
 import { useRead } from '../data/reads.js';
 import { useWrite } from '../data/useWrite.js';
 import { saveEdits } from '../db/edits.js';
+import { removalOf } from '../db/records.js';
 import { problemText } from '../i18n/problemText.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { loadReopening } from '../periods/reopening.js';
