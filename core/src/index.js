@@ -4,7 +4,6 @@ export * from './attendance.js';
 export * from './calendar.js';
 export { assessmentProblems } from './checks/assessment.js';
 export * from './checks/change.js';
-export { payloadProblem } from './checks/payload.js';
 export { openPeriodProblem } from './checks/shared.js';
 export * from './classrooms.js';
 export * from './copying.js';

@@ -2,8 +2,8 @@
 import { daysBetween, localDate } from './dates.js';
 import { standingsOf } from './standing.js';
 
-export const PERIOD_WARNING_DAYS = 7;
-export const UNSENT_WARNING_DAYS = 3;
+const PERIOD_WARNING_DAYS = 7;
+const UNSENT_WARNING_DAYS = 3;
 
 /** Whether an open period is about to end, or has ended. */
 export const isPeriodDue = ({ startDate, endDate, closed }, today) =>

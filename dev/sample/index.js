@@ -8,7 +8,6 @@ export {
   resultRecord,
 } from './records.js';
 export { createRandom } from './random.js';
-export { buildRule } from './rules.js';
 export { sampleWorld } from './sampleWorld.js';
 export { smallWorld } from './smallWorld.js';
 export { PASSWORD, referenceOf } from './world.js';

@@ -38,7 +38,7 @@ export const syncRequestSchema = z.object({
   refresh: optional(z.boolean(), false).describe('Ask the school system before answering.'),
 });
 
-export const recordSchema = z.object({
+const recordSchema = z.object({
   kind,
   key,
   rev: z.string().min(1).describe('The change that wrote it, or a fresh id for an office edit.'),
@@ -47,7 +47,7 @@ export const recordSchema = z.object({
   updatedAt: instant,
 });
 
-export const answerSchema = z.object({
+const answerSchema = z.object({
   changeId: z.string().nullable().describe('Null when the item had no readable id.'),
   status: z
     .enum(['ok', 'rejected', 'conflict', 'queued'])

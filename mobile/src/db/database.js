@@ -16,7 +16,7 @@ const SETTINGS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;`;
 
-export class NewerFormatError extends Error {
+class NewerFormatError extends Error {
   name = 'NewerFormatError';
   code = 'newerFormat';
 }

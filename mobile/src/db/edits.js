@@ -11,7 +11,7 @@ const CHANGE = `json_object('changeId', change_id, 'classId', class_id, 'kind', 
 const NAMED = `(class_id, kind, key) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each($names))`;
 const namesOf = (refs) => ({ names: refs.map(({ classId, kind, key }) => [classId, kind, key]) });
 
-export class TooLargeError extends Error {
+class TooLargeError extends Error {
   name = 'TooLargeError';
   code = 'tooLarge';
   message = describeProblem(problem('tooLarge', { max: LIMITS.dataBytes }));

@@ -1,7 +1,7 @@
 // The sync log, and the conflict copies that outlive it until the teacher settles them.
 import { groupKeyOf } from './identity.js';
 
-export const LOG_LENGTH = 50;
+const LOG_LENGTH = 50;
 
 /** The name of a row's class, assigned or not. */
 export const CLASS_NAME = `coalesce(

@@ -2,7 +2,7 @@
 // name: { classId } binds $classId. Arrays and objects are bound as JSON, for json_each.
 import { createListeners } from './listeners.js';
 
-export class StoreClosedError extends Error {
+class StoreClosedError extends Error {
   name = 'StoreClosedError';
   code = 'signedOut';
 }
@@ -31,7 +31,6 @@ export function createStore(database, teacherId, { newId, now, report }) {
   const memory = new Map();
   let closed = false;
 
-  /** Runs several reads with no write between them. */
   const read = (work) => database.enqueue((connection) => work(statementsOn(connection, teacherId)));
 
   /**
@@ -66,7 +65,6 @@ export function createStore(database, teacherId, { newId, now, report }) {
 
   return {
     teacherId,
-    read,
     recall,
     write,
     all: (sql, params) => read((db) => db.all(sql, params)),

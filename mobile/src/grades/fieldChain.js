@@ -4,7 +4,7 @@
 const MARGIN = 72;
 
 /** The nearest scroll offset that shows the field at `top`, with a margin around it where there is room. */
-export function offsetShowing({ top, height }, view) {
+function offsetShowing({ top, height }, view) {
   const margin = Math.max(0, Math.min(MARGIN, (view.height - height) / 2));
   return Math.max(0, Math.min(top - margin, Math.max(view.offset, top + height + margin - view.height)));
 }

@@ -6,7 +6,7 @@ import { cellOf, matches, RESULTS, studentIdOf, typedAs, withCells } from './res
 
 const UNTOUCHED = { cells: {} };
 
-export const resultsDraftName = (classId, assessmentId) => ({ classId, form: RESULTS, key: assessmentId });
+const resultsDraftName = (classId, assessmentId) => ({ classId, form: RESULTS, key: assessmentId });
 
 /** Cleared ones too. */
 export const readResults = (store, classId, assessmentId) =>

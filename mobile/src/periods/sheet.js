@@ -15,7 +15,7 @@ export const GRADE_KINDS = ['assessment', 'result', 'periodResult'];
 export const dataOf = (entries) =>
   [...new Map(entries.map(({ key, data }) => [key, data])).values()].filter(Boolean);
 
-/** The entries of one period alone, so that the last period opens as quickly as the first. */
+/** The entries of one period alone. */
 export async function readPeriod(store, classId, periodId) {
   const [planned, periodResults] = await Promise.all([
     readEntries(store, classId, 'assessment'),

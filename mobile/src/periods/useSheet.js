@@ -12,13 +12,8 @@ const withWritten = (records, written) =>
     ? { ...records, periodResults: [...records.periodResults, ...written.entries] }
     : records;
 
-/** An edit that was set aside as a conflict copy has no new basedOn, and is no entry. */
 const entriesOf = (edits, basedOns) =>
-  edits.flatMap((edit, index) =>
-    basedOns[index].length > edit.basedOn.length
-      ? { ...edit, basedOn: basedOns[index], syncState: 'pending' }
-      : [],
-  );
+  edits.map((edit, index) => ({ ...edit, basedOn: basedOns[index], syncState: 'pending' }));
 
 export function useSheet(classroom, period, records, opening) {
   const { format } = useTexts();
