@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { createApiProxy } = require('./preview/apiProxy.cjs');
 
 const config = getDefaultConfig(__dirname);
-const apiProxy = createApiProxy(process.env.SERVER_URL ?? 'http://127.0.0.1:3000');
+const apiProxy = createApiProxy(process.env.SERVER_URL ?? 'http://127.0.0.1:8090');
 
 config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = (metro) => (request, response, next) =>

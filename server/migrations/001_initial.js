@@ -58,7 +58,7 @@ export async function up(knex) {
       table.text('kind').notNullable();
       table.text('key').notNullable();
       table.jsonb('based_on').notNullable();
-      table.jsonb('data').comment('Cleared once accepted, when the record holds it.');
+      table.jsonb('data').comment('Cleared at its verdict.');
       table.integer('size').notNullable();
       table.text('fingerprint').notNullable();
       table.enu('status', ['unconfirmed', 'queued', 'ok', 'rejected', 'conflict']).notNullable();

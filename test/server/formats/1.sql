@@ -22,7 +22,7 @@ CREATE TABLE public.changes (
 );
 COMMENT ON COLUMN public.changes.arrival IS 'The request that brought it.';
 COMMENT ON COLUMN public.changes.place IS 'Its place in that request.';
-COMMENT ON COLUMN public.changes.data IS 'Cleared once accepted, when the record holds it.';
+COMMENT ON COLUMN public.changes.data IS 'Cleared at its verdict.';
 COMMENT ON COLUMN public.changes.expected_version IS 'Set before the first call: marks the change as sent.';
 CREATE SEQUENCE public.arrivals
     START WITH 1
