@@ -6,13 +6,13 @@ import { writeDraft } from '../../mobile/src/db/drafts.js';
 import { TEXTS } from '../../mobile/src/i18n/index.js';
 import { readDay } from '../../mobile/src/today/readDay.js';
 import { stateOf, visitText } from '../../mobile/src/today/wording.js';
-import { phoneIn } from './phone.js';
+import { standInPhone } from '../support/standInPhone.js';
 
 const today = '2026-04-17';
 const lesson = (slot, exceptions) => lessonRecord({ date: today, slot, marks: marksFor(3, exceptions) });
 
 test('a class goes from unrecorded to drafted, partly done, done and rejected', async (context) => {
-  const { api, phone, store } = await phoneIn(context, smallWorld({ today }));
+  const { server, phone, store } = await standInPhone(context, smallWorld({ today }));
   async function said(date = today) {
     const [visit] = (await readDay(store, date)).visits;
     return visitText(TEXTS.pt, visit, stateOf(visit, date < today), null);
@@ -32,7 +32,7 @@ test('a class goes from unrecorded to drafted, partly done, done and rejected', 
   await phone.save(lesson(1));
   assert.equal(await said(), 'Manhã · 2 aulas · 3 de 3 presentes');
 
-  api.reject(lesson(2), 'period closed');
+  server.reject(lesson(2), 'period closed');
   await phone.sync();
   assert.equal(await said(), 'Manhã · 2 aulas · chamada recusada');
   assert.deepEqual((await readDay(store, today)).visits[0].opens, [2]);
@@ -46,7 +46,7 @@ test('classes of one name are told apart by component or school', async (context
     { name: '82', school: { id: 'school2', name: 'Lagoa Clara' } },
     { name: '91' },
   ];
-  const { store } = await phoneIn(context, smallWorld({ today, classes }));
+  const { store } = await standInPhone(context, smallWorld({ today, classes }));
   assert.deepEqual(
     (await readDay(store, today)).visits.map(({ name }) => name),
     ['71 · Matemática', '71 · Ciências', '82 · E.E.E.M. Coxilha Verde', '82 · Lagoa Clara', '91'],
@@ -57,7 +57,7 @@ test("a holiday is named, with its school if it is one school's alone, and leads
   const days = { '2026-04-21': { isSchoolDay: false, label: 'Tiradentes' }, '2026-04-22': { slots: 0 } };
   const town = { [today]: { isSchoolDay: false, label: 'Feriado municipal' } };
   const classes = [{ days }, { days: { ...days, ...town }, school: { id: 'school2', name: 'Lagoa Clara' } }];
-  const { store } = await phoneIn(context, smallWorld({ today, classes }));
+  const { store } = await standInPhone(context, smallWorld({ today, classes }));
   assert.deepEqual(await readDay(store, '2026-04-21'), {
     date: '2026-04-21',
     visits: [],

@@ -19,7 +19,8 @@ import { readDay } from '../../mobile/src/today/readDay.js';
 import { draftFields } from '../../mobile/src/todo/draftFields.js';
 import { readWholeDraft } from '../../mobile/src/todo/drafts.js';
 import { readToDo } from '../../mobile/src/todo/readToDo.js';
-import { phoneIn, queriesOf } from './phone.js';
+import { standInPhone } from '../support/standInPhone.js';
+import { queriesOf } from './queries.js';
 
 const today = '2026-04-17';
 const periods = [
@@ -37,7 +38,7 @@ async function listed(store, kind, fields, { on = today, classId } = {}) {
 test('past slots of open periods lack a roll call or content, a double lesson as one item', async (context) => {
   const done = lessonRecord({ date: '2026-04-14', content: 'Frações' });
   const records = [done, lessonRecord({ date: '2026-04-14', slot: 2, content: ' \n' })];
-  const { api, phone, store } = await phoneIn(context, worldWith({ records }));
+  const { server, phone, store } = await standInPhone(context, worldWith({ records }));
   const lacking = (kind, on) => listed(store, kind, ['date', 'slots'], { on });
   assert.deepEqual(await lacking('rollCall'), ['2026-04-16 1,2', '2026-04-15 1,2']);
   assert.deepEqual(await lacking('content'), ['2026-04-14 2']);
@@ -46,8 +47,8 @@ test('past slots of open periods lack a roll call or content, a double lesson as
   assert.deepEqual(await lacking('rollCall'), ['2026-04-16 1', '2026-04-15 1,2', '2026-04-14 1']);
   assert.deepEqual(await lacking('content'), ['2026-04-16 2', '2026-04-14 2']);
 
-  api.world.calendarDays.find(({ date }) => date === '2026-04-15').isSchoolDay = false;
-  api.officeEdit(lessonRecord({ date: '2026-04-16', content: 'Só o conteúdo', marks: {} }));
+  server.world.calendarDays.find(({ date }) => date === '2026-04-15').isSchoolDay = false;
+  server.officeEdit(lessonRecord({ date: '2026-04-16', content: 'Só o conteúdo', marks: {} }));
   await phone.sync();
   assert.deepEqual(await lacking('rollCall'), ['2026-04-16 1', '2026-04-14 1']);
   assert.equal((await lacking('rollCall', '2026-04-18'))[0], '2026-04-17 1,2');
@@ -59,7 +60,7 @@ test('zero and exempt are grades, a cleared one is missing, and one who had left
     student: { s4: { status: 'transferred', activeTo: '2026-04-14' } },
     assessments: [{ date: '2026-04-15', grades: [0] }, { date: today }, { periodId: 'p1' }],
   });
-  const { phone, store } = await phoneIn(context, world);
+  const { phone, store } = await standInPhone(context, world);
   const ungraded = () => listed(store, 'grades', ['title', 'count']);
   assert.deepEqual(await ungraded(), ['Prova 1 2']);
   await phone.save(
@@ -72,7 +73,7 @@ test('zero and exempt are grades, a cleared one is missing, and one who had left
 });
 
 test('a period about to end is listed until all are submitted, and again when a grade changes', async (context) => {
-  const { api, phone, store } = await phoneIn(
+  const { server, phone, store } = await standInPhone(
     context,
     worldWith({ students: 2, assessments: [{ grades: [7, 8] }] }),
   );
@@ -80,7 +81,7 @@ test('a period about to end is listed until all are submitted, and again when a 
   const submit = (studentId, computed) =>
     phone.save(periodResultRecord({ periodId: 'p2', studentId, computed, state: 'submitted' }));
   async function officeGives(numeric) {
-    api.officeEdit(resultRecord({ assessmentId: assessmentId(1), numeric }));
+    server.officeEdit(resultRecord({ assessmentId: assessmentId(1), numeric }));
     await phone.sync();
   }
 
@@ -106,13 +107,13 @@ for (const [what, change] of Object.entries(UNSETTLING)) {
   test(`${what} of the same instant as the submitted result lists the period again`, async (context) => {
     context.mock.timers.enable({ apis: ['Date'], now: Date.now() });
     const world = worldWith({ students: 1, assessments: [{ grades: [7] }, { grades: [5] }] });
-    const { api, phone, store } = await phoneIn(context, world);
+    const { server, phone, store } = await standInPhone(context, world);
     const due = () => listed(store, 'period', ['key'], { on: '2026-05-25' });
-    api.officeEdit(periodResultRecord({ periodId: 'p2', computed: 6, state: 'submitted' }));
+    server.officeEdit(periodResultRecord({ periodId: 'p2', computed: 6, state: 'submitted' }));
     await phone.sync();
     assert.deepEqual(await due(), []);
 
-    api.officeEdit(change);
+    server.officeEdit(change);
     await phone.sync();
     const classroom = await readClassroom(store, 'c1');
     const { rows } = sheetOf(classroom, classroom.periods[1], await readPeriod(store, 'c1', 'p2'));
@@ -121,19 +122,22 @@ for (const [what, change] of Object.entries(UNSETTLING)) {
 }
 
 test("a justification's draft names its student, and can still be read when the list has lost her", async (context) => {
-  const { api, phone, store } = await phoneIn(context, worldWith({ students: [{ socialName: 'Bia' }, {}] }));
+  const { server, phone, store } = await standInPhone(
+    context,
+    worldWith({ students: [{ socialName: 'Bia' }, {}] }),
+  );
   const name = { classId: 'c1', form: 'justify', key: 's1' };
   await writeDraft(store, name, { from: '2026-04-14', to: '2026-04-16' });
   assert.deepEqual(await listed(store, 'draft', ['title', 'page']), ['Bia students/[studentId]/justify']);
 
-  api.world.students.shift();
+  server.world.students.shift();
   await phone.sync();
   const draft = await readWholeDraft(store, name, today);
   assert.deepEqual([draft.obstacle, draftFields(TEXTS.pt, draft)[0].value], ['unlisted', '14/04 a 16/04']);
 });
 
 test('work unsent for over three days is one item, whatever its period', async (context) => {
-  const { phone, store } = await phoneIn(context, worldWith({ classes: 2 }));
+  const { phone, store } = await standInPhone(context, worldWith({ classes: 2 }));
   const grades = ['s1', 's2'].map((studentId) => resultRecord({ studentId, numeric: 5 }));
   await phone.save(lessonRecord({ classId: 'c2', date: '2026-03-02' }), ...grades);
   const savedOn = localDate(new Date((await phone.unsent())[0].since));
@@ -142,14 +146,14 @@ test('work unsent for over three days is one item, whatever its period', async (
 });
 
 test('nothing is said to be missing from a class whose history is still arriving', async (context) => {
-  const { phone, store } = await phoneIn(context, worldWith({ classes: 2, assessments: [{}] }));
+  const { phone, store } = await standInPhone(context, worldWith({ classes: 2, assessments: [{}] }));
   phone.sqlite.raw.run(`UPDATE cursors SET more = 1 WHERE class_id = 'c1'`);
   assert.deepEqual(await readToDo(store, '2026-05-29', 'c1'), { groups: [], total: 0, partial: true });
   assert.deepEqual(await listed(store, 'rollCall', ['classId']), ['c2', 'c2', 'c2']);
 });
 
 test('a save during a read is not missed by the next', async (context) => {
-  const { phone, store } = await phoneIn(context, worldWith({ slots: 1 }));
+  const { phone, store } = await standInPhone(context, worldWith({ slots: 1 }));
   const { list } = store;
   context.mock.method(store, 'list', async (sql, params) => {
     const found = await list(sql, params);
@@ -162,7 +166,7 @@ test('a save during a read is not missed by the next', async (context) => {
 });
 
 test('over a lifelike year', async (context) => {
-  const { phone, store } = await phoneIn(context, sampleWorld(today));
+  const { phone, store } = await standInPhone(context, sampleWorld(today));
   const on = addDays(today, 10);
 
   await context.test('every record is reached by its class and kind, and every day by its date', async () => {
