@@ -130,7 +130,7 @@ export function RollCallForm({ classroom, opening, entries, onChoose }) {
       <Footer>
         <StorageNotice draft={draft} />
         {listed && enrolled > 0 && <Tally students={classroom.students} form={form} />}
-        <Button label={t('common.save')} disabled={readOnly} onPress={save} style={layout.grow} />
+        <Button pinned label={t('common.save')} disabled={readOnly} onPress={save} style={layout.grow} />
       </Footer>
       {student && (
         <StudentDialog

@@ -2,6 +2,7 @@
 import { countMarks, isEnrolledOn, sameJson } from '@caderneta/core';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
+import { pinnedText } from '../ui/largeText.js';
 import { Text } from '../ui/Text.jsx';
 import { slotsOfForm } from './form.js';
 import { absencesText, presenceText, slotsText } from './wording.js';
@@ -16,13 +17,15 @@ export function Tally({ students, form }) {
   ).length;
   return (
     <View accessible aria-live="polite" style={styles.tally}>
-      <Text kind="strong">{presenceText(texts, counts)}</Text>
+      <Text kind="strong" {...pinnedText}>
+        {presenceText(texts, counts)}
+      </Text>
       {unmarked > 0 ? (
-        <Text kind="small" color="waiting">
+        <Text kind="small" color="waiting" {...pinnedText}>
           {texts.t('attendance.unmarkedCount', { count: unmarked })}
         </Text>
       ) : (
-        <Text kind="small">
+        <Text kind="small" {...pinnedText}>
           {alike ? absencesText(texts, counts[0]) : slotsText(texts, slotsOfForm(form))}
         </Text>
       )}

@@ -7,6 +7,7 @@ import { useToday } from '../data/useClock.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { Button, IconButton } from '../ui/Button.jsx';
+import { pinnedText } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { Footer, Page } from '../ui/Screen.jsx';
@@ -65,7 +66,7 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
         <Notices columns={columns} draft={draft} locked={locked} onRevert={revert} />
         <OtherMonthsNotice months={unsavedMonths} />
         {!lacking && (
-          <Text kind="small" maxFontSizeMultiplier={1.3}>
+          <Text kind="small" {...pinnedText}>
             {hintOf(t, columns)}
           </Text>
         )}
@@ -85,7 +86,7 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
         <StorageNotice draft={draft} />
         <Count toSave={toSave} blank={columns.filter(isBlank).length} />
         <IconButton icon="undo" label={t('common.undo')} disabled={!undo} onPress={undo} />
-        <Button label={t('common.save')} disabled={toSave === 0} onPress={save} style={layout.grow} />
+        <Button pinned label={t('common.save')} disabled={toSave === 0} onPress={save} style={layout.grow} />
       </Footer>
       {opened && (
         <ColumnDialog
@@ -137,8 +138,14 @@ function Count({ toSave, blank }) {
   const { t } = useTexts();
   return (
     <View accessible aria-live="polite" style={styles.count}>
-      <Text kind="strong">{t('month.toSave', { count: toSave })}</Text>
-      {blank > 0 && <Text kind="small">{t('month.blank', { count: blank })}</Text>}
+      <Text kind="strong" {...pinnedText}>
+        {t('month.toSave', { count: toSave })}
+      </Text>
+      {blank > 0 && (
+        <Text kind="small" {...pinnedText}>
+          {t('month.blank', { count: blank })}
+        </Text>
+      )}
     </View>
   );
 }

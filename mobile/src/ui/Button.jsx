@@ -2,11 +2,12 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Icon } from './Icon.jsx';
+import { pinnedText } from './largeText.js';
 import { Text } from './Text.jsx';
 
 const INKS = { solid: 'onNavy', gold: 'text', danger: 'onNavy', outline: 'navy', plain: 'navy' };
 
-/** `look` is solid, gold (the one action that matters now), danger, outline or plain. */
+/** `look` is solid, gold (the one action that matters now), danger, outline or plain. `pinned` limits its text. */
 export function Button({
   label,
   icon,
@@ -14,6 +15,7 @@ export function Button({
   color,
   busy = false,
   disabled = false,
+  pinned = false,
   style,
   ...props
 }) {
@@ -37,7 +39,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={ink} size={20} />
       )}
-      <Text kind="strong" color={ink} style={styles.label}>
+      <Text kind="strong" color={ink} style={styles.label} {...(pinned && pinnedText)}>
         {label}
       </Text>
     </Pressable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { capitalised } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { IconButton } from './Button.jsx';
+import { pinnedText } from './largeText.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
@@ -19,7 +20,7 @@ export function MonthStepper({ month, from, to, onChange }) {
         disabled={month <= from.slice(0, 7)}
         onPress={() => step(-1)}
       />
-      <Text kind="heading" aria-live="polite" style={styles.name}>
+      <Text kind="heading" aria-live="polite" style={styles.name} {...pinnedText}>
         {capitalised(format.month(month))}
       </Text>
       <IconButton

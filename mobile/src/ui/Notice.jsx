@@ -4,6 +4,7 @@ import { corners, space } from '../theme.js';
 import { Button } from './Button.jsx';
 import { grounds } from './grounds.js';
 import { Icon } from './Icon.jsx';
+import { pinnedText } from './largeText.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
@@ -14,28 +15,33 @@ const ICONS = {
   navy: 'information-outline',
 };
 
-/** `actions` are Button props; false ones are left out. */
-export function Notice({ tone = 'waiting', icon, title, text, actions = [] }) {
+/** `actions` are Button props; false ones are left out. `pinned` makes it a bar along the screen's edge. */
+export function Notice({ tone = 'waiting', icon, title, text, actions = [], pinned = false }) {
   const buttons = actions.filter(Boolean);
+  const words = { color: tone, ...(pinned && pinnedText) };
   return (
-    <View style={[styles.notice, grounds[tone]]}>
-      <View style={styles.message} role={tone === 'bad' ? 'alert' : 'status'} aria-live="polite">
+    <View style={[!pinned && styles.notice, grounds[tone]]}>
+      <View
+        style={[styles.message, pinned && [layout.column, styles.inBar]]}
+        role={tone === 'bad' ? 'alert' : 'status'}
+        aria-live="polite"
+      >
         <Icon name={icon ?? ICONS[tone]} color={tone} size={20} />
         <View style={layout.fill}>
           {title ? (
-            <Text kind="label" color={tone}>
+            <Text kind="label" {...words}>
               {title}
             </Text>
           ) : null}
-          <Text kind="small" color={tone}>
+          <Text kind="small" {...words}>
             {text}
           </Text>
         </View>
       </View>
       {buttons.length > 0 && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, pinned && layout.column]}>
           {buttons.map((button) => (
-            <Button key={button.label} look="plain" color={tone} {...button} />
+            <Button key={button.label} look="plain" color={tone} pinned={pinned} {...button} />
           ))}
         </View>
       )}
@@ -46,6 +52,7 @@ export function Notice({ tone = 'waiting', icon, title, text, actions = [] }) {
 const styles = StyleSheet.create({
   notice: { borderRadius: corners.card },
   message: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  inBar: { paddingHorizontal: space.lg },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

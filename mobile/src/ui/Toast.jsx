@@ -5,11 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Button } from './Button.jsx';
+import { pinnedText, textRoom } from './largeText.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
 const SHOWN_MS = { plain: 3500, withUndo: 8000 };
-const ABOVE_FOOTER = 84;
+const ABOVE_FOOTER = textRoom(84);
 
 const ToastContext = createContext(null);
 
@@ -46,10 +47,10 @@ function Message({ text, onUndo, onEnd }) {
   }
   return (
     <View style={[styles.message, !onUndo && styles.untouchable]}>
-      <Text color="onNavy" style={styles.words}>
+      <Text color="onNavy" style={styles.words} {...pinnedText}>
         {text}
       </Text>
-      {onUndo && <Button look="plain" color="gold" label={t('common.undo')} onPress={undo} />}
+      {onUndo && <Button pinned look="plain" color="gold" label={t('common.undo')} onPress={undo} />}
     </View>
   );
 }

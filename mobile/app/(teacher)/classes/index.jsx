@@ -1,6 +1,6 @@
 // Classes: where the app opens.
 import { router } from 'expo-router';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSession } from '../../../src/auth.jsx';
 import { useSyncNow, useSyncState } from '../../../src/data/useSync.js';
 import { useTexts } from '../../../src/i18n/useTexts.js';
@@ -10,7 +10,6 @@ import { useLastSyncText } from '../../../src/outbox/SyncNowButton.jsx';
 import { colors } from '../../../src/theme.js';
 import { Overview } from '../../../src/today/Overview.jsx';
 import { IconButton } from '../../../src/ui/Button.jsx';
-import { layout } from '../../../src/ui/layout.js';
 import { Page, Screen } from '../../../src/ui/Screen.jsx';
 import { Text } from '../../../src/ui/Text.jsx';
 
@@ -50,9 +49,7 @@ export default function Classes() {
         )}
       </Page>
       {/* A sync may fail at any moment. Above the lessons, this would push another class under her thumb. */}
-      <View style={layout.column}>
-        <SyncNotice />
-      </View>
+      <SyncNotice pinned />
     </Screen>
   );
 }
