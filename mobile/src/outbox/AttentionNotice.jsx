@@ -33,5 +33,5 @@ export function AttentionNotice({ classId, leaves = false }) {
     label: t('outbox.review'),
     onPress: () => router[leaves ? 'replace' : 'navigate']('/unsent'),
   };
-  return <Notice tone="bad" text={sentences.join(' ')} actions={[review]} />;
+  return <Notice tone="bad" text={sentences.join('\n')} actions={[review]} />;
 }

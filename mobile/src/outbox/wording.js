@@ -90,3 +90,8 @@ export function differencesOf(texts, conflict) {
   }
   return inOrder([...fields.values()].filter(({ mine, theirs }) => mine !== theirs));
 }
+
+const LONGEST_BRIEF_VALUE = 24;
+
+/** Whether a field's value is running text, rather than a mark, a grade or a date. */
+export const isProse = (value) => String(value).length > LONGEST_BRIEF_VALUE;

@@ -5,10 +5,10 @@ import { useWrite } from '../data/useWrite.js';
 import { dropDraft } from '../db/drafts.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { DiscardDialog } from '../outbox/DiscardDialog.jsx';
+import { RecordField } from '../outbox/RecordField.jsx';
 import { ShareFieldsButton } from '../outbox/ShareRecordButton.jsx';
 import { Button } from '../ui/Button.jsx';
 import { CardList } from '../ui/Card.jsx';
-import { Fact } from '../ui/Fact.jsx';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { Footer } from '../ui/Screen.jsx';
@@ -26,7 +26,7 @@ export function DraftDetails({ draft, title }) {
       <CardList
         data={fields}
         keyExtractor={(_field, index) => String(index)}
-        renderItem={({ item }) => <Fact label={item.label} value={item.value} />}
+        renderItem={({ item }) => <RecordField label={item.label} value={item.value} />}
         header={
           draft.obstacle && (
             <Notice

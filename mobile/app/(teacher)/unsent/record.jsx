@@ -9,13 +9,13 @@ import { GroupScreen } from '../../../src/outbox/GroupScreen.jsx';
 import { isLocked } from '../../../src/outbox/locked.js';
 import { editInstead } from '../../../src/outbox/openRecord.js';
 import { useUnsent } from '../../../src/outbox/reads.js';
+import { RecordField } from '../../../src/outbox/RecordField.jsx';
 import { RejectionNotice } from '../../../src/outbox/RejectionNotice.jsx';
 import { ShareRecordButton } from '../../../src/outbox/ShareRecordButton.jsx';
-import { sectionOf } from '../../../src/outbox/UnsentSection.jsx';
+import { sectionOf, SECTIONS } from '../../../src/outbox/UnsentSection.jsx';
 import { recordFields } from '../../../src/outbox/wording.js';
 import { Button } from '../../../src/ui/Button.jsx';
 import { RowCard } from '../../../src/ui/Card.jsx';
-import { Fact } from '../../../src/ui/Fact.jsx';
 import { layout } from '../../../src/ui/layout.js';
 import { Notice } from '../../../src/ui/Notice.jsx';
 import { Footer, Page } from '../../../src/ui/Screen.jsx';
@@ -42,6 +42,7 @@ function Details({ group }) {
         ) : (
           <Notice
             tone={group.unassigned ? 'bad' : 'waiting'}
+            icon={SECTIONS[section].icon}
             title={t(`outbox.sections.${section}`)}
             text={t(`outbox.why.${section}`)}
             actions={[group.unassigned && { label: t('common.delete'), onPress: () => setAsking(true) }]}
@@ -56,7 +57,7 @@ function Details({ group }) {
         {fields.length > 0 && (
           <RowCard>
             {fields.map(({ id, label, value }) => (
-              <Fact key={id} label={label} value={value} />
+              <RecordField key={id} label={label} value={value} />
             ))}
           </RowCard>
         )}
