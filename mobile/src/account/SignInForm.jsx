@@ -33,9 +33,13 @@ export function SignInForm({ onSignedIn }) {
 
   const failure = error && t([`account.failure.${error.code}`, 'common.writeFailed']);
   const wrongPassword = error?.code === 'wrongPassword';
+  // The offline notice already says why, and a second one would push the button off a small screen.
+  const triedOffline = !online && error?.code === 'unreachable';
   return (
     <Card>
-      {!online && <Notice icon="wifi-off" text={t('account.offline')} />}
+      {!online && (
+        <Notice tone={triedOffline ? 'bad' : 'waiting'} icon="wifi-off" text={t('account.offline')} />
+      )}
       <TextField
         label={t('account.username')}
         value={username}
@@ -71,7 +75,7 @@ export function SignInForm({ onSignedIn }) {
           />
         </View>
       </TextField>
-      {failure && !wrongPassword ? <Notice tone="bad" text={failure} /> : null}
+      {failure && !wrongPassword && !triedOffline ? <Notice tone="bad" text={failure} /> : null}
       <Button
         look="gold"
         label={t('account.signIn')}

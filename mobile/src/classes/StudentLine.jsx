@@ -1,8 +1,9 @@
 // One student in a list: roll number, name, and a control or a figure at the end.
 import { displayName } from '@caderneta/core';
-import { PixelRatio, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, sizes, space } from '../theme.js';
+import { textRoom } from '../ui/largeText.js';
 import { Text } from '../ui/Text.jsx';
 import { enrolmentText } from './wording.js';
 
@@ -47,7 +48,7 @@ export function StudentLine({
           {names}
         </Pressable>
       ) : (
-        <View style={styles.names}>{names}</View>
+        <View style={[styles.names, wide && styles.roomy]}>{names}</View>
       )}
       {children}
     </View>
@@ -58,7 +59,7 @@ export function StudentLine({
 export function NotEnrolledLine({ student, date, caption }) {
   const texts = useTexts();
   return (
-    <StudentLine student={student} caption={caption} greyed>
+    <StudentLine student={student} caption={caption} greyed wide>
       <Text kind="small" style={styles.reason}>
         {enrolmentText(texts, student, date)}
       </Text>
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
   number: { width: 36, paddingRight: space.sm, textAlign: 'right' },
   names: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingRight: space.xs },
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  roomy: { minWidth: 90 * Math.min(PixelRatio.getFontScale(), 2) },
+  roomy: { minWidth: textRoom(90) },
   pressed: { opacity: 0.6 },
-  reason: { maxWidth: '48%', paddingRight: space.sm, textAlign: 'right' },
+  reason: { maxWidth: textRoom(132), flexShrink: 1, paddingHorizontal: space.sm, textAlign: 'right' },
 });

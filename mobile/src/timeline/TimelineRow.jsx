@@ -37,7 +37,8 @@ const WORDING = {
   }),
 };
 
-export function TimelineRow({ classroom, item, today }) {
+/** On a `narrow` screen the badge closes the row, instead of dropping between the date and the summary. */
+export function TimelineRow({ classroom, item, today, narrow }) {
   const texts = useTexts();
   const { icon, type, summary, detail } = WORDING[item.kind](texts, classroom.students, item, today);
   const entries = [item, ...(item.results ?? [])];
@@ -51,7 +52,7 @@ export function TimelineRow({ classroom, item, today }) {
             {dotted(type, texts.format.weekdayAndDay(item.date))}
           </Text>
         </View>
-        <EntriesBadge entries={entries} />
+        {!narrow && <EntriesBadge entries={entries} />}
       </View>
       <Text kind="strong">{summary}</Text>
       {detail ? (
@@ -60,8 +61,16 @@ export function TimelineRow({ classroom, item, today }) {
         </Text>
       ) : null}
       {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
+      {narrow && (
+        <View style={styles.foot}>
+          <EntriesBadge entries={entries} />
+        </View>
+      )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  foot: { alignItems: 'flex-start', marginTop: space.xs },
+});

@@ -7,7 +7,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { Button, IconButton } from '../ui/Button.jsx';
 import { RowCard } from '../ui/Card.jsx';
-import { layout } from '../ui/layout.js';
+import { pinnedText } from '../ui/largeText.js';
 import { Row } from '../ui/Row.jsx';
 import { Text } from '../ui/Text.jsx';
 import { VisitRow } from './VisitRow.jsx';
@@ -54,10 +54,17 @@ function DayStepper({ date, today, onShow }) {
   const { t } = texts;
   return (
     <View style={styles.stepper}>
-      <Text kind="heading" role="heading" aria-level={2} aria-live="polite" style={layout.fill}>
+      <Text
+        kind="heading"
+        role="heading"
+        aria-level={2}
+        aria-live="polite"
+        style={styles.day}
+        {...pinnedText}
+      >
         {dayTitle(texts, date, today)}
       </Text>
-      {date !== today && <Button look="plain" label={t('today.back')} onPress={() => onShow(today)} />}
+      {date !== today && <Button pinned look="plain" label={t('today.back')} onPress={() => onShow(today)} />}
       <IconButton
         icon="chevron-left"
         label={t('today.previousDay')}
@@ -70,4 +77,5 @@ function DayStepper({ date, today, onShow }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm, marginRight: -space.sm },
+  day: { flex: 1, paddingVertical: space.sm },
 });

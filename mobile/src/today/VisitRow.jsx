@@ -4,6 +4,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';
 import { colors, corners, sizes, space } from '../theme.js';
 import { Icon } from '../ui/Icon.jsx';
+import { textRoom } from '../ui/largeText.js';
 import { Text } from '../ui/Text.jsx';
 import { Touchable } from '../ui/Touchable.jsx';
 import { stateOf, visitText } from './wording.js';
@@ -24,7 +25,7 @@ export function VisitRow({ visit, date, past, when }) {
   const state = stateOf(visit, past);
   const open = () => openClass(visit.classId, 'roll-call', { date, slots: visit.opens.join(',') });
   return (
-    <Touchable onPress={open} style={styles.row}>
+    <Touchable onPress={open} style={[styles.row, when && styles.wrapping]}>
       <View style={styles.texts}>
         <Text kind="strong">{visit.name}</Text>
         <Text kind="small">{visitText(texts, visit, state, when)}</Text>
@@ -46,21 +47,19 @@ const styles = StyleSheet.create({
   // As tall with the button as without, and with a second line of detail, so that a save moves no row.
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 68,
+    minHeight: 74,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   // With large text the button drops under the words, instead of squeezing them to one a line.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 2 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(112), gap: 2 },
   due: {
     justifyContent: 'center',
     minHeight: sizes.target,
     maxWidth: '100%',
-    marginVertical: space.xs,
     marginRight: -6,
     paddingHorizontal: space.md,
     borderRadius: corners.control,

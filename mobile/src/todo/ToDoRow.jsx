@@ -49,7 +49,7 @@ export function ToDoRow({ classId }) {
         onPress={() => router.navigate(toDoLink(classId))}
         style={[styles.row, roomFor(fontScale)]}
       >
-        <Text kind="small" numberOfLines={2}>
+        <Text kind="small" numberOfLines={fontScale > 1 ? undefined : 2}>
           {summary}
         </Text>
       </Row>

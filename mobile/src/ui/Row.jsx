@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme.js';
 import { Icon } from './Icon.jsx';
+import { textRoom } from './largeText.js';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
@@ -57,5 +58,5 @@ const styles = StyleSheet.create({
   },
   // What is at the end drops under the texts where it would squeeze them.
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(140), gap: 2 },
 });

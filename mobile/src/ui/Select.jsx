@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
     backgroundColor: colors.card,
   },
-  // The picker cannot take the app's font, so it lies unseen over the box and takes the tap.
-  unseen: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, opacity: 0 },
+  // The picker cannot take the app's font, so it lies unseen over the box and its border, and takes the tap.
+  unseen: { position: 'absolute', top: -1, left: -1, right: -1, bottom: -1, opacity: 0 },
 });

@@ -28,7 +28,7 @@ export const account = {
   account: 'Account',
   networkId: 'Network ID: {{id}}',
   language: 'Language',
-  followPhone: "Phone's",
+  followPhone: 'Automatic',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutWarning: 'Unsent records will be lost.',

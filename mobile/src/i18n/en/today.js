@@ -27,7 +27,7 @@ export const today = {
     items_other: '{{count}} things to do',
     moreItems_one: '{{count}} more thing to do',
     moreItems_other: '{{count}} more things to do',
-    others: 'and {{others}} more',
+    others: 'and\u00a0{{others}}\u00a0more',
     nothing: 'Nothing to do',
     nothingElse: 'Nothing else to do',
     nothingText: 'No roll call, content or grade is overdue.',

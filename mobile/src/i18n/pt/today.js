@@ -27,7 +27,7 @@ export const today = {
     items_other: '{{count}} itens a resolver',
     moreItems_one: 'Mais {{count}} item a resolver',
     moreItems_other: 'Mais {{count}} itens a resolver',
-    others: 'e mais {{others}}',
+    others: 'e\u00a0mais\u00a0{{others}}',
     nothing: 'Nada a resolver',
     nothingElse: 'Nada mais a resolver',
     nothingText: 'Nenhuma chamada, conteúdo ou nota em atraso.',

@@ -1,6 +1,7 @@
 // The class's history: lessons and assessments, newest first.
 import { periodById } from '@caderneta/core';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ClassScreen, useRouteClassroom } from '../../../../src/classes/ClassScreen.jsx';
 import { PeriodTabs } from '../../../../src/classes/PeriodTabs.jsx';
 import { useWithDeleted } from '../../../../src/data/reads.js';
@@ -15,6 +16,8 @@ import { Button } from '../../../../src/ui/Button.jsx';
 import { CardList } from '../../../../src/ui/Card.jsx';
 import { EmptyState, Spinner } from '../../../../src/ui/States.jsx';
 
+const BADGE_BESIDE_DATE = 350;
+
 export default function Timeline() {
   const { t } = useTexts();
   const classroom = useRouteClassroom();
@@ -28,6 +31,8 @@ export default function Timeline() {
 function History({ classroom }) {
   const { t } = useTexts();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < BADGE_BESIDE_DATE;
   const [periodId, setPeriodId] = useState('');
   const lessons = useWithDeleted(classroom.id, 'lesson');
   const assessments = useWithDeleted(classroom.id, 'assessment');
@@ -36,7 +41,9 @@ function History({ classroom }) {
   return (
     <CardList
       data={timelineOf({ lessons, assessments, results }, periodById(classroom, periodId))}
-      renderItem={({ item }) => <TimelineRow classroom={classroom} item={item} today={today} />}
+      renderItem={({ item }) => (
+        <TimelineRow classroom={classroom} item={item} today={today} narrow={narrow} />
+      )}
       header={
         <>
           <SyncNotice />
