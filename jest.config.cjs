@@ -1,9 +1,23 @@
 // Phone tests: the app's own entry under jest-expo's Android and iOS presets.
 const PUBLISHED_UNCOMPILED = [
   '(@?react-native|@?expo|@?react-navigation|standard-navigation)',
-  '@sentry',
+  '@sentry/react-native',
   '@formatjs',
   'uuid',
+];
+
+// Some of those publish a compiled copy too, and Jest takes that one.
+const COMPILED_COPY = '/node_modules/.+/lib/commonjs/';
+
+const babel = (caller) => [
+  'babel-jest',
+  {
+    configFile: require.resolve('./mobile/babel.config.cjs'),
+    // As in a build, the React Compiler runs on our code and on no library: it decides when a screen draws again.
+    caller: { name: 'metro', bundler: 'metro', supportsReactCompiler: true, ...caller },
+    // Jest runs import() only behind an experimental flag of Node's.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
 ];
 
 const project = (platform) => ({
@@ -12,18 +26,10 @@ const project = (platform) => ({
   testMatch: ['**/*.test.jsx'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: require.resolve('./mobile/babel.config.cjs'),
-        // With the React Compiler, as in a build: it decides when a screen draws again.
-        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-        // Jest runs import() only behind an experimental flag of Node's.
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
+    '/node_modules/.+\\.[jt]sx?$': babel({ platform, isNodeModule: true }),
+    '\\.[jt]sx?$': babel({ platform }),
   },
-  transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`, COMPILED_COPY],
 });
 
 module.exports = {

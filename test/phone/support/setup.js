@@ -11,6 +11,9 @@ globalThis.cancelIdleCallback = (timer) => clearTimeout(timer);
 
 globalThis.expo.modules.ExpoKeepAwake = { activate: jest.fn(), deactivate: jest.fn() };
 
+// The router loads these native views for a toolbar that the app does not have, and jest-expo is slow to mock them.
+jest.mock('@expo/ui/jetpack-compose', () => ({}));
+
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
