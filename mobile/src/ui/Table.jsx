@@ -9,8 +9,9 @@ import { Text } from './Text.jsx';
 import { useDrawnRows } from './useDrawnRows.js';
 
 const COLUMN_WIDTH = 72;
+const [BESIDE_NAME, LONG_SURNAME] = [37, 88];
 const FIRST_ROWS = 6;
-const HEAD = [1];
+const STICKY = [1, 3];
 // Beyond this, a name and one figure no longer fit side by side on a small phone.
 const MAX_TEXT_SCALE = 1.5;
 
@@ -24,11 +25,12 @@ export function Table({ label, corner, columns, rows, header, footer }) {
   const { width, fontScale } = useWindowDimensions();
   const [{ onScroll, following }] = useState(linkedScroll);
   const shown = useDrawnRows(rows, FIRST_ROWS);
-  const nameWidth = { width: Math.round(Math.min(width, sizes.column) * 0.4) };
   const scale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const narrowest = BESIDE_NAME + LONG_SURNAME * scale;
+  const nameWidth = { width: Math.round(Math.max(Math.min(width, sizes.column) * 0.4, narrowest)) };
   const widths = columns.map((column) => ({ width: Math.round((column.width ?? COLUMN_WIDTH) * scale) }));
   return (
-    <ScrollView stickyHeaderIndices={HEAD} contentContainerStyle={layout.page}>
+    <ScrollView stickyHeaderIndices={STICKY} contentContainerStyle={layout.page}>
       <View style={header && styles.header}>{header}</View>
       <View style={styles.sticky} aria-hidden>
         <View style={styles.head}>
@@ -69,6 +71,8 @@ export function Table({ label, corner, columns, rows, header, footer }) {
           </View>
         </Animated.ScrollView>
       </View>
+      {/* Sticky too, it pushes the head off the screen when the rows end. */}
+      <View />
       <View style={footer && styles.footer}>{footer}</View>
     </ScrollView>
   );
@@ -108,7 +112,7 @@ function Name({ row: { number, name, caption }, style, onPress }) {
           {number}
         </Text>
       )}
-      <Words kind="small" color="text" style={layout.fill}>
+      <Words kind="small" color="text" style={styles.nameText}>
         {name}
         {caption ? <Words kind="small">{`\n${caption}`}</Words> : null}
       </Words>
@@ -195,6 +199,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     paddingLeft: space.sm,
   },
+  nameText: { flex: 1, minWidth: 0 },
   number: { width: space.xl },
   cell: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   plain: { flexGrow: 1, alignSelf: 'center', textAlign: 'center' },
