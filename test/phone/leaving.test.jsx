@@ -50,3 +50,15 @@ test('a save that ends after she has gone back leads nowhere', async () => {
   await saveSlowly('Concluir resultados do período', () => press('Voltar'));
   expect(screen.queryAllByText('Nova avaliação').length).toBe(1);
 });
+
+test('an assessment deleted in its form leads back to where she opened it, past its results', async () => {
+  await press('Voltar');
+  await press('Voltar');
+  await press('Linha do tempo');
+  await press(/Prova 1/);
+  await press('Mais opções');
+  await press('Editar avaliação');
+  await press('Excluir avaliação');
+  await press('Excluir');
+  await screen.findByRole('heading', { name: 'Linha do tempo' });
+});

@@ -12,14 +12,15 @@ import { SkillsField } from '../skills/SkillsField.jsx';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer, Page } from '../ui/Screen.jsx';
-import { Text } from '../ui/Text.jsx';
 import { useToast } from '../ui/Toast.jsx';
+import { AssessmentFacts } from './AssessmentFacts.jsx';
 import { AssessmentFields } from './AssessmentFields.jsx';
 import { editOf, formProblems, lockOf } from './assessmentForm.js';
-import { backToAssessments } from './AssessmentGone.jsx';
 import { DeleteDialog } from './DeleteDialog.jsx';
+import { DraftStatus } from './DraftStatus.jsx';
 import { FormNotices } from './FormNotices.jsx';
 import { useGradesSave } from './useGradesSave.js';
+import { useLeaveDeleted } from './useLeaveDeleted.js';
 
 /** `entry` is the assessment as it stands now, or null for a new one. */
 export function AssessmentEditor({ classroom, opening, entry }) {
@@ -27,7 +28,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
   const { t } = texts;
   const toast = useToast();
   const leave = useLeave();
-  const leaveForList = useLeave(() => backToAssessments(classroom.id), 2);
+  const leaveDeleted = useLeaveDeleted(classroom.id, opening.saved.id);
   const page = useRef(null);
   const draft = useDraft(opening.name, opening.saved, opening.restored);
   const saveGrades = useGradesSave(classroom, draft);
@@ -67,13 +68,11 @@ export function AssessmentEditor({ classroom, opening, entry }) {
       <Page ref={page}>
         {entry && <RejectionNotice entries={[entry]} unsaved={draft.status === 'kept' && opening.name} />}
         <FormNotices lock={lock} draft={draft} outdated={opening.outdated} />
-        <AssessmentFields
-          classroom={classroom}
-          form={form}
-          problems={lock ? {} : shown}
-          readOnly={Boolean(lock)}
-          onChange={change}
-        />
+        {lock ? (
+          <AssessmentFacts classroom={classroom} form={form} />
+        ) : (
+          <AssessmentFields classroom={classroom} form={form} problems={shown} onChange={change} />
+        )}
         <SkillsField
           classroom={classroom}
           codes={form.skills}
@@ -93,10 +92,8 @@ export function AssessmentEditor({ classroom, opening, entry }) {
       {!lock && (
         <Footer>
           <StorageNotice draft={draft} />
-          <Text kind="small" style={layout.half}>
-            {draft.status === 'kept' ? t('common.draft.kept') : ''}
-          </Text>
-          <Button label={t('common.save')} onPress={save} style={layout.half} />
+          <DraftStatus draft={draft} />
+          <Button pinned label={t('common.save')} onPress={save} style={layout.grow} />
         </Footer>
       )}
       {deleting && entry?.data && (
@@ -104,7 +101,7 @@ export function AssessmentEditor({ classroom, opening, entry }) {
           classroom={classroom}
           entry={{ ...entry, basedOn: form.basedOn }}
           conflictIds={form.conflictIds}
-          onDeleted={leaveForList}
+          onDeleted={leaveDeleted}
           onClose={() => setDeleting(false)}
         />
       )}

@@ -10,6 +10,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { colors, space } from '../theme.js';
 import { Button } from '../ui/Button.jsx';
 import { Labelled, TextField } from '../ui/Field.jsx';
+import { textRoom } from '../ui/largeText.js';
 import { Select } from '../ui/Select.jsx';
 import { movedTo } from './assessmentForm.js';
 import { spanText } from './wording.js';
@@ -21,7 +22,7 @@ const limited = (value, limit) => ({
 });
 
 /** `onChange` takes the fields that changed. */
-export function AssessmentFields({ classroom, form, problems, readOnly, onChange }) {
+export function AssessmentFields({ classroom, form, problems, onChange }) {
   const texts = useTexts();
   const { t } = texts;
   const { rule } = classroom;
@@ -30,7 +31,6 @@ export function AssessmentFields({ classroom, form, problems, readOnly, onChange
     label: t(`grades.form.${name}`),
     value: form[name],
     error: errorOf(name),
-    readOnly,
     onChangeText: (text) => onChange({ [name]: text }),
   });
   return (
@@ -39,20 +39,12 @@ export function AssessmentFields({ classroom, form, problems, readOnly, onChange
         {...field('title')}
         {...limited(form.title, LIMITS.titleLength)}
         placeholder={t('grades.form.titlePlaceholder')}
-        autoFocus={!readOnly && !form.title}
+        autoFocus={!form.title}
       />
-      {!readOnly && (
-        <PeriodField classroom={classroom} form={form} error={errorOf('periodId')} onChange={onChange} />
-      )}
-      <DateField
-        classroom={classroom}
-        form={form}
-        error={errorOf('date')}
-        readOnly={readOnly}
-        onChange={onChange}
-      />
+      <PeriodField classroom={classroom} form={form} error={errorOf('periodId')} onChange={onChange} />
+      <DateField classroom={classroom} form={form} error={errorOf('date')} onChange={onChange} />
       <View style={styles.pair}>
-        {readOnly || rule.instruments.length === 0 ? (
+        {rule.instruments.length === 0 ? (
           <TextField {...field('instrument')} maxLength={LIMITS.titleLength} style={styles.instrument} />
         ) : (
           <Labelled
@@ -106,7 +98,7 @@ function PeriodField({ classroom, form, error, onChange }) {
   );
 }
 
-function DateField({ classroom, form, error, readOnly, onChange }) {
+function DateField({ classroom, form, error, onChange }) {
   const texts = useTexts();
   const { t, format } = texts;
   const [picking, setPicking] = useState(false);
@@ -122,9 +114,8 @@ function DateField({ classroom, form, error, readOnly, onChange }) {
         icon="calendar"
         label={capitalised(format.longDay(form.date))}
         aria-label={`${t('common.date')}: ${format.longDay(form.date)}`}
-        disabled={readOnly}
         onPress={() => setPicking(true)}
-        style={[styles.date, readOnly && styles.fixed, error && styles.wrong]}
+        style={[styles.date, error && styles.wrong]}
       />
       {picking && (
         <SchoolDayDialog
@@ -141,10 +132,8 @@ function DateField({ classroom, form, error, readOnly, onChange }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  instrument: { flexGrow: 3, flexBasis: 170 },
-  weight: { flexGrow: 1, flexBasis: 100 },
+  instrument: { flexGrow: 3, flexBasis: textRoom(170), flexShrink: 1 },
+  weight: { flexGrow: 1, flexBasis: textRoom(100) },
   date: { justifyContent: 'flex-start' },
-  // A disabled button fades, and this one holds a fact that she still needs to read.
-  fixed: { opacity: 1 },
   wrong: { borderWidth: 2, borderColor: colors.bad },
 });

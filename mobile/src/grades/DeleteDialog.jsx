@@ -10,5 +10,5 @@ export function DeleteDialog({ onClose, onDeleted, ...assessment }) {
       onDeleted();
     },
   });
-  return <Dialog {...question} onClose={onClose} />;
+  return question && <Dialog {...question} onClose={onClose} />;
 }

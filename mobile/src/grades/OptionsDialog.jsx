@@ -11,7 +11,7 @@ export function OptionsDialog({ classroom, entry, locked, onClose }) {
   const texts = useTexts();
   const [deleting, setDeleting] = useState(false);
   const question = useDeletion({ classroom, entry, onDeleted: onClose });
-  if (deleting) return <Dialog {...question} onClose={onClose} />;
+  if (deleting && question) return <Dialog {...question} onClose={onClose} />;
   const choose = (action) => {
     onClose();
     action.onPress();

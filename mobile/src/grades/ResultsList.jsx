@@ -3,14 +3,15 @@ import { formOf, isNumeric } from '@caderneta/core';
 import { memo, use } from 'react';
 import { View } from 'react-native';
 import { scaleText } from '../classes/wording.js';
+import { goesAgain } from '../db/records.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { RejectionNotice } from '../outbox/RejectionNotice.jsx';
+import { NoStudents } from '../periods/NoStudents.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Progress } from '../ui/Progress.jsx';
 import { RollList } from '../ui/RollList.jsx';
-import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { editAssessment } from './actions.js';
 import { FormNotices } from './FormNotices.jsx';
@@ -19,7 +20,6 @@ import { studentIdOf } from './resultsForm.js';
 import { ResultsContext } from './useResults.js';
 
 export const ResultsList = memo(function ResultsList({ students, entries, chain, onOpen, onAsk }) {
-  const { t } = useTexts();
   const byStudent = new Map(entries.map((entry) => [studentIdOf(entry), entry]));
   return (
     <RollList
@@ -28,7 +28,7 @@ export const ResultsList = memo(function ResultsList({ students, entries, chain,
       renderItem={({ item }) => <ResultRow student={item} entry={byStudent.get(item.id)} onOpen={onOpen} />}
       header={<Top />}
       footer={<End onAsk={onAsk} />}
-      empty={<EmptyState icon="account-group-outline" title={t('grades.noStudents')} />}
+      empty={<NoStudents />}
     />
   );
 });
@@ -46,7 +46,7 @@ function Top() {
         entries={[entry, ...entries]}
         rule={rule}
         actions={[
-          entry.rejection && !lock && { label: t('grades.edit'), onPress: () => editAssessment(entry) },
+          goesAgain(entry) && !lock && { label: t('grades.edit'), onPress: () => editAssessment(entry) },
         ]}
       />
       <FormNotices lock={lock} draft={draft} outdated={outdated} />

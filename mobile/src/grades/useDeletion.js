@@ -11,7 +11,7 @@ import { useToast } from '../ui/Toast.jsx';
 import { assessmentDraftName } from './assessmentForm.js';
 import { readOpening } from './resultsOpening.js';
 
-/** The props of the Dialog that asks her, or that says why it cannot be done. */
+/** The props of the Dialog that asks her, or that says why it cannot be done. Null until that is known. */
 export function useDeletion({ classroom, entry, conflictIds, onDeleted }) {
   const texts = useTexts();
   const { t } = texts;
@@ -23,7 +23,7 @@ export function useDeletion({ classroom, entry, conflictIds, onDeleted }) {
     { topics: ['result', 'drafts'], classId },
     (store) => readOpening(store, classId, key),
   );
-  if (!results) return { title: t('grades.delete') };
+  if (!results) return null;
 
   const held = { get: () => entry.data, all: () => results.entries.flatMap(({ data }) => data ?? []) };
   const refusal = checkChange({ kind: 'assessment', key, data: null }, { classroom, held });

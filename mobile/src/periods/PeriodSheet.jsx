@@ -3,9 +3,9 @@ import { isComputed } from '@caderneta/core';
 import { StorageNotice } from '../data/DraftNotices.jsx';
 import { useTexts } from '../i18n/useTexts.js';
 import { RollList } from '../ui/RollList.jsx';
-import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { UNTOUCHED } from './form.js';
+import { NoStudents } from './NoStudents.jsx';
 import { OpenStudent } from './OpenStudent.jsx';
 import { ComputedLine, EnteredLine } from './ResultLine.jsx';
 import { ReviewDialog } from './ReviewDialog.jsx';
@@ -59,13 +59,7 @@ export function PeriodSheet({ classroom, period, records, opening, asked, onPeri
           sheet.rows.length > 0 &&
           !period.closed && <Text kind="small">{t('periods.tapStudent')}</Text>
         }
-        empty={
-          <EmptyState
-            icon="account-group-outline"
-            title={t('periods.noStudents')}
-            text={t('periods.askOffice')}
-          />
-        }
+        empty={<NoStudents title={t('periods.noStudents')} />}
       />
       {!period.closed && !open && !step && (
         <SheetFooter

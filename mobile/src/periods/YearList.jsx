@@ -9,8 +9,8 @@ import { Heading } from '../ui/Heading.jsx';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { RollList } from '../ui/RollList.jsx';
-import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
+import { NoStudents } from './NoStudents.jsx';
 import { FigureLine } from './ResultLine.jsx';
 import { departureText, outlookText, yearValueText } from './wording.js';
 import { YearDialog } from './YearDialog.jsx';
@@ -91,7 +91,6 @@ function YearHeader({ classroom: { rule, periods }, years }) {
 
 /** `years` is core's `yearsOf`. */
 export function YearList({ classroom, years }) {
-  const { t } = useTexts();
   const [openId, setOpenId] = useState(null);
   const open = years.find(({ student }) => student.id === openId);
   return (
@@ -101,13 +100,7 @@ export function YearList({ classroom, years }) {
         keyExtractor={({ student }) => student.id}
         renderItem={({ item }) => <YearLine classroom={classroom} year={item} onOpen={setOpenId} />}
         header={<YearHeader classroom={classroom} years={years} />}
-        empty={
-          <EmptyState
-            icon="account-group-outline"
-            title={t('grades.noStudents')}
-            text={t('periods.askOffice')}
-          />
-        }
+        empty={<NoStudents />}
         firstRows={6}
       />
       {open && <YearDialog classroom={classroom} year={open} onClose={() => setOpenId(null)} />}

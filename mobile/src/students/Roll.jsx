@@ -5,12 +5,11 @@ import { StudentLine } from '../classes/StudentLine.jsx';
 import { enrolmentText } from '../classes/wording.js';
 import { useToday } from '../data/useClock.js';
 import { useTexts } from '../i18n/useTexts.js';
-import { SyncNowButton } from '../outbox/SyncNowButton.jsx';
+import { NoStudents } from '../periods/NoStudents.jsx';
 import { Badge } from '../ui/Badge.jsx';
 import { Heading } from '../ui/Heading.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { RollList } from '../ui/RollList.jsx';
-import { EmptyState } from '../ui/States.jsx';
 import { Text } from '../ui/Text.jsx';
 import { Touchable } from '../ui/Touchable.jsx';
 import { openStudent } from './openStudent.js';
@@ -41,11 +40,7 @@ export function Roll({ classroom }) {
         />
       )}
       header={students.length > 0 && <Heading end={column}>{t('common.students', { count })}</Heading>}
-      empty={
-        <EmptyState icon="account-group-outline" title={t('students.none')} text={t('students.askOffice')}>
-          <SyncNowButton />
-        </EmptyState>
-      }
+      empty={<NoStudents />}
       firstRows={13}
     />
   );
@@ -57,20 +52,34 @@ function RollLine({ student, today, percent, warnings }) {
   const away = !isEnrolledOn(student, today);
   return (
     <Touchable onPress={() => openStudent(student)}>
-      <StudentLine student={student} greyed={away} caption={away && enrolmentText(texts, student, today)}>
-        <View style={styles.figures}>
-          {percent !== undefined && <Text kind="label">{format.percent(percent)}</Text>}
-          {warnings && (
-            <Badge
-              tone={WARNING_LOOKS[warnings[0].kind].tone}
-              label={t('students.warnings', { count: warnings.length })}
-            />
-          )}
+      <StudentLine
+        wide
+        student={student}
+        greyed={away}
+        caption={away && enrolmentText(texts, student, today)}
+      >
+        <View style={styles.end}>
+          <View style={styles.figures}>
+            {percent !== undefined && (
+              <Text kind="label" maxFontSizeMultiplier={1.5}>
+                {format.percent(percent)}
+              </Text>
+            )}
+            {warnings && (
+              <Badge
+                tone={WARNING_LOOKS[warnings[0].kind].tone}
+                label={t('students.warnings', { count: warnings.length })}
+              />
+            )}
+          </View>
+          <Icon name="chevron-right" color="quiet" />
         </View>
-        <Icon name="chevron-right" color="quiet" />
       </StudentLine>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ figures: { minWidth: 72, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  end: { flexDirection: 'row', alignItems: 'center' },
+  figures: { minWidth: 72, alignItems: 'flex-end' },
+});
