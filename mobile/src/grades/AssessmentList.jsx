@@ -89,6 +89,7 @@ export function AssessmentList({ classroom, period, plan, today, onPeriod }) {
       {!period.closed && (
         <Footer>
           <Button
+            pinned
             icon={begun ? 'file-restore-outline' : 'plus'}
             label={t(begun ? 'grades.resume' : 'grades.add')}
             onPress={() => open('assessments/edit')}

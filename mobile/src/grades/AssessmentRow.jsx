@@ -50,8 +50,10 @@ export function AssessmentRow({ classroom, entry, results, hasDraft, today, onOp
           <Text kind="label" color="navy" style={layout.grow}>
             {status}
           </Text>
-          {hasDraft && <Badge tone="navy" icon="pencil-outline" label={t('grades.draft')} />}
-          <EntriesBadge entries={entries} />
+          <View style={[layout.wrap, layout.shrink]}>
+            {hasDraft && <Badge tone="navy" icon="pencil-outline" label={t('grades.draft')} />}
+            <EntriesBadge entries={entries} />
+          </View>
         </View>
         {rejection && <RejectionLine rejection={rejection} rule={classroom.rule} />}
       </Touchable>

@@ -12,6 +12,7 @@ import { ConceptPicker, useConceptPlace } from './ConceptPicker.jsx';
 import { GradeInput, useTypedGrade } from './GradeInput.jsx';
 
 const PREVIEW_LENGTH = 300;
+const SHORT_CONCEPT = 4;
 
 /**
  * Takes `{ rule, student, text, readOnly, chain, onChange(studentId, text) }`, and StudentLine's `caption`,
@@ -30,7 +31,7 @@ function GradeLine({ rule, text, readOnly, chain, flag, onChange, ...line }) {
   const { error, input } = useTypedGrade(rule, text, (next) => onChange(id, next));
   const wrong = flag ?? (error && { caption: problemText(texts, error, rule), captionColor: 'bad' });
   return (
-    <StudentLine whole {...line} {...wrong}>
+    <StudentLine whole wide {...line} {...wrong}>
       <GradeInput
         {...input}
         id={id}
@@ -46,9 +47,10 @@ function GradeLine({ rule, text, readOnly, chain, flag, onChange, ...line }) {
 
 function ConceptLine({ rule, text, readOnly, flag, onChange, ...line }) {
   const { t } = useTexts();
-  const beside = useConceptPlace(rule) === 'beside' || readOnly;
+  const place = useConceptPlace(rule);
+  const beside = readOnly ? rule.concepts.every(({ length }) => length <= SHORT_CONCEPT) : place === 'beside';
   const control = readOnly ? (
-    <Text kind="strong" style={styles.end}>
+    <Text kind="strong" style={beside ? styles.end : styles.underName}>
       {text || DASH}
     </Text>
   ) : (
@@ -101,5 +103,6 @@ const LINES = { numeric: GradeLine, concept: ConceptLine, descriptive: TextLine 
 const styles = StyleSheet.create({
   end: { maxWidth: '48%', paddingHorizontal: space.sm },
   below: { paddingHorizontal: 6, paddingBottom: space.sm },
+  underName: { marginLeft: 30 },
   pressed: { opacity: 0.6 },
 });

@@ -7,12 +7,14 @@ import { useLeave } from '../data/useLeave.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
+import { pinnedText } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { MoreMenu } from '../ui/MoreMenu.jsx';
 import { Footer, Screen } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
 import { assessmentActions, deleteAction } from './actions.js';
 import { DeleteDialog } from './DeleteDialog.jsx';
+import { DraftStatus } from './DraftStatus.jsx';
 import { FillDialog } from './FillDialog.jsx';
 import { NextButton } from './NextButton.jsx';
 import { ResultsList } from './ResultsList.jsx';
@@ -92,15 +94,14 @@ function Foot() {
     <Footer>
       <StorageNotice draft={draft} />
       {toFix > 0 && (
-        <Text kind="label" color="bad" role="alert" aria-live="polite" style={styles.wide}>
+        <Text kind="label" color="bad" role="alert" aria-live="polite" style={styles.wide} {...pinnedText}>
           {[news, t('grades.toFix', { count: toFix })].filter(Boolean).join(' ')}
         </Text>
       )}
-      <Text kind="small" maxFontSizeMultiplier={1.2} style={styles.status}>
-        {kept ? t('common.draft.kept') : ''}
-      </Text>
-      {isNumeric(sheet.classroom.rule) && <NextButton chain={chain} style={layout.grow} />}
+      <DraftStatus draft={draft} />
+      {isNumeric(sheet.classroom.rule) && <NextButton chain={chain} />}
       <Button
+        pinned
         look={kept && tally.graded === tally.gradable ? 'gold' : 'solid'}
         label={t('common.save')}
         onPress={save}
@@ -110,8 +111,4 @@ function Foot() {
   );
 }
 
-const styles = StyleSheet.create({
-  wide: { width: '100%' },
-  // Its width does not depend on its words, so Next stays under her thumb when they appear.
-  status: { flexGrow: 1, flexBasis: 66 },
-});
+const styles = StyleSheet.create({ wide: { width: '100%' } });

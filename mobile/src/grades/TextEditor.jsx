@@ -92,6 +92,7 @@ export function TextEditor({
               onPress={() => onStudent(previous)}
             />
             <Button
+              pinned
               look="outline"
               label={t('grades.next')}
               aria-label={t('grades.editor.next')}
@@ -99,7 +100,7 @@ export function TextEditor({
               onPress={() => onStudent(next)}
               style={layout.grow}
             />
-            <Button label={t('common.done')} onPress={onClose} style={layout.grow} />
+            <Button pinned label={t('common.done')} onPress={onClose} style={layout.grow} />
           </Footer>
         </Screen>
       </SafeAreaProvider>

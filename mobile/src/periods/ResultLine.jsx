@@ -19,13 +19,13 @@ import { briefValue, departureText, flagsOf, gradesText, valuesText } from './wo
 export function FigureLine({ figure, figureColor, word, wordColor, badges, hint, onPress, ...line }) {
   return (
     <Pressable role="button" accessibilityHint={hint} onPress={onPress} style={pressedStyle}>
-      <StudentLine whole {...line}>
+      <StudentLine whole wide {...line}>
         {figure ? (
           <View style={styles.end}>
             <Text kind="title" color={figureColor}>
               {figure}
             </Text>
-            <Text kind="tag" color={wordColor}>
+            <Text kind="tag" color={wordColor} maxFontSizeMultiplier={1.4}>
               {word}
             </Text>
           </View>

@@ -1,13 +1,13 @@
 // Save while there is typing, and only then the two steps: nothing can be submitted that differs from the screen.
 import { StyleSheet } from 'react-native';
 import { StorageNotice } from '../data/DraftNotices.jsx';
+import { DraftStatus } from '../grades/DraftStatus.jsx';
 import { NextButton } from '../grades/NextButton.jsx';
 import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { Button } from '../ui/Button.jsx';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
-import { Text } from '../ui/Text.jsx';
 import { canTake, rowsAwaiting } from './review.js';
 
 /** `chain` is given where she types grades down the list, and `entering` holds from her first touch on one. */
@@ -17,12 +17,11 @@ export function SheetFooter({ sheet, draft, typing, entering, chain, onSave, onS
     return (
       <Footer>
         <StorageNotice draft={draft} />
-        <Text kind="small" style={styles.status}>
-          {draft.status === 'kept' && t('common.draft.kept')}
-        </Text>
+        <DraftStatus draft={draft} />
         {chain && <NextButton chain={chain} />}
         <Button
           key="save"
+          pinned
           label={t(typing ? 'common.save' : 'common.done')}
           onPress={onSave}
           style={layout.grow}
@@ -42,6 +41,7 @@ export function SheetFooter({ sheet, draft, typing, entering, chain, onSave, onS
       <StorageNotice draft={draft} />
       {toComplete && (
         <Button
+          pinned
           look="outline"
           label={t('periods.complete.action')}
           disabled={disabled}
@@ -50,6 +50,7 @@ export function SheetFooter({ sheet, draft, typing, entering, chain, onSave, onS
         />
       )}
       <Button
+        pinned
         look={toComplete ? 'solid' : 'gold'}
         label={t(again ? 'periods.submit.again' : 'periods.submit.action')}
         disabled={disabled}
@@ -61,6 +62,5 @@ export function SheetFooter({ sheet, draft, typing, entering, chain, onSave, onS
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, minWidth: 66 },
   step: { alignSelf: 'stretch', paddingHorizontal: space.xs },
 });

@@ -49,8 +49,8 @@ export function SheetHeader({ sheet, draft, onPeriod }) {
   const reopened = period.closed ? 0 : rows.filter(({ standing }) => standing.reopened).length;
   return (
     <>
-      <PeriodTabs classroom={classroom} value={period.id} onChange={onPeriod} />
       <SyncNotice />
+      <PeriodTabs classroom={classroom} value={period.id} onChange={onPeriod} />
       {!toldAlready && <AttentionNotice classId={classroom.id} leaves />}
       <RejectionNotice entries={entries} rule={classroom.rule} />
       {reopened > 0 && <Notice icon="restore" text={t('periods.reopened', { count: reopened })} />}

@@ -12,6 +12,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { Badge } from '../ui/Badge.jsx';
 import { Dialog } from '../ui/Dialog.jsx';
 import { TextField } from '../ui/Field.jsx';
+import { textRoom } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
 import { fieldsOf, outcomeOf } from './form.js';
@@ -25,8 +26,8 @@ function GradeField({ label, hint, rule, text, onChange }) {
   const texts = useTexts();
   const { error, input } = useTypedGrade(rule, text, onChange);
   return (
-    <View style={layout.line}>
-      <View style={layout.fill}>
+    <View style={layout.wrap}>
+      <View style={styles.name}>
         <Text>{label}</Text>
         <Text kind="small" color={error ? 'bad' : 'quiet'} aria-live="polite">
           {error ? problemText(texts, error, rule) : hint}
@@ -138,4 +139,7 @@ export function StandingDialog({ sheet, row, typed, draft, onType, onKeep, onUnd
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: 64 } });
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: textRoom(100) },
+  note: { minHeight: 64 },
+});

@@ -1,6 +1,7 @@
 // The numbers behind a result, laid out as on paper: each one with its name, and then the arithmetic.
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '../theme.js';
+import { textRoom } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Text } from '../ui/Text.jsx';
 
@@ -36,8 +37,8 @@ export function Working({ title, lines: [arithmetic, ...remarks] }) {
 }
 
 const styles = StyleSheet.create({
-  // A long concept drops under the name, instead of breaking mid-word beside it.
-  name: { flexGrow: 1, flexBasis: '50%' },
-  value: { maxWidth: '100%' },
+  // The value drops under the name where either would break mid-word.
+  name: { flexGrow: 1, flexBasis: '50%', minWidth: textRoom(115) },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
   box: { gap: space.xs, padding: space.md, borderRadius: corners.control, backgroundColor: colors.page },
 });

@@ -5,7 +5,7 @@ import { slotsText } from '../attendance/wording.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { space } from '../theme.js';
 import { CardList } from '../ui/Card.jsx';
-import { layout } from '../ui/layout.js';
+import { textRoom } from '../ui/largeText.js';
 import { Text } from '../ui/Text.jsx';
 import { lessonCountText, presentText, skillsText } from './wording.js';
 
@@ -38,7 +38,7 @@ function Lesson({ students, lesson }) {
         <Text kind="strong">{format.day(lesson.date)}</Text>
         <Text kind="small">{slotsText(texts, [lesson.slot])}</Text>
       </View>
-      <View style={layout.fill}>
+      <View style={styles.what}>
         <Text color={content ? 'text' : 'waiting'}>{content || t('attendance.noContent')}</Text>
         <Text kind="small">{presentText(texts, 'attendance.presentOf', students, lesson)}</Text>
         {lesson.skills?.length > 0 && <Text kind="small">{skillsText(texts, lesson)}</Text>}
@@ -48,6 +48,13 @@ function Lesson({ students, lesson }) {
 }
 
 const styles = StyleSheet.create({
-  lesson: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
-  when: { minWidth: 48 },
+  lesson: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  when: { minWidth: textRoom(48) },
+  what: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(120) },
 });

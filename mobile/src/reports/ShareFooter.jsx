@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { useShare } from '../data/useShare.js';
 import { Button } from '../ui/Button.jsx';
+import { pinnedText } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Footer } from '../ui/Screen.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -12,11 +13,12 @@ export function ShareFooter({ label, note, disabled, work }) {
   return (
     <Footer>
       {note && !disabled ? (
-        <Text kind="small" maxFontSizeMultiplier={1.4} style={styles.note}>
+        <Text kind="small" style={styles.note} {...pinnedText}>
           {note}
         </Text>
       ) : null}
       <Button
+        pinned
         icon="share-variant-outline"
         label={label}
         busy={sharing}

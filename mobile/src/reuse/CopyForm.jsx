@@ -10,6 +10,7 @@ import { useTexts } from '../i18n/useTexts.js';
 import { Button } from '../ui/Button.jsx';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
+import { pinnedText } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { ChoiceRow, Row } from '../ui/Row.jsx';
@@ -83,6 +84,7 @@ function Choices({ source, others, draft, ticked, copies, current, tick, mend, s
         <StorageNotice draft={draft} />
         <Count ticked={ticked} fitting={fitting} misfits={misfits} />
         <Button
+          pinned
           label={t('reuse.copy.confirm')}
           disabled={!current || misfits.length > 0 || fitting.length === 0}
           onPress={save}
@@ -150,18 +152,20 @@ function Count({ ticked, fitting, misfits }) {
   const classes = format.list(targetsOf(misfits).map(({ name }) => name));
   return (
     <View accessible aria-live="polite" style={styles.count}>
-      <Text kind="strong">
+      <Text kind="strong" {...pinnedText}>
         {ticked.length === 0
           ? t('reuse.copy.chooseClasses')
           : t('reuse.copy.copies', { count: wanted.length })}
       </Text>
       {misfits.length > 0 ? (
-        <Text kind="small" color="bad" numberOfLines={2}>
+        <Text kind="small" color="bad" numberOfLines={2} {...pinnedText}>
           {t('reuse.copy.toMend', { count: misfits.length, classes })}
         </Text>
       ) : (
         wanted.length > 0 && (
-          <Text kind="small">{t('reuse.copy.toClasses', { count: targetsOf(wanted).length })}</Text>
+          <Text kind="small" {...pinnedText}>
+            {t('reuse.copy.toClasses', { count: targetsOf(wanted).length })}
+          </Text>
         )
       )}
     </View>

@@ -28,8 +28,8 @@ export function Justified({ profile, saved, onUndone }) {
       <Notice tone="good" text={t('students.justify.saved', { count: saved.length })} />
       {/* Not in a footer, where the second half of a double tap on Justify would land on them. */}
       <View style={layout.wrap}>
-        <Button look="outline" icon="undo" label={t('common.undo')} style={layout.half} onPress={undo} />
-        <Button label={t('common.done')} style={layout.half} onPress={goBack} />
+        <Button look="outline" icon="undo" label={t('common.undo')} style={layout.grow} onPress={undo} />
+        <Button label={t('common.done')} style={layout.grow} onPress={goBack} />
       </View>
       <AttentionNotice classId={profile.classroom.id} />
       <SyncNotice />

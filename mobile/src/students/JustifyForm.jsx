@@ -73,6 +73,7 @@ export function JustifyForm({ profile, name, offered, restored, onSaved }) {
       <Footer>
         <StorageNotice draft={draft} />
         <Button
+          pinned
           label={t('students.justify.confirm', { count })}
           disabled={count === 0}
           style={layout.grow}

@@ -1,10 +1,11 @@
 // Every line of a student's PDF, laid out for a phone.
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { fileName } from '../reports/fileName.js';
 import { RowCard } from '../ui/Card.jsx';
 import { Heading } from '../ui/Heading.jsx';
+import { textRoom } from '../ui/largeText.js';
 import { layout } from '../ui/layout.js';
 import { Notice } from '../ui/Notice.jsx';
 import { Row } from '../ui/Row.jsx';
@@ -41,14 +42,20 @@ function Line({ columns, cells }) {
     .filter((cell) => cell.text && cell !== figure)
     .map(({ title, text }) => (title ? `${title}:\u00a0${text}` : text));
   return (
-    <View accessible style={layout.line}>
-      <View style={layout.fill}>
+    <View accessible style={layout.wrap}>
+      <View style={styles.name}>
         <Text kind={rest.length > 0 ? 'label' : 'small'} color="text">
           {first.text}
         </Text>
         {details.length > 0 && <Text kind="small">{dotted(...details)}</Text>}
       </View>
-      {figure && <Text kind="label">{figure.text}</Text>}
+      {figure && (
+        <Text kind="label" style={layout.shrink}>
+          {figure.text}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: textRoom(110) } });

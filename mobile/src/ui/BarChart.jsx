@@ -2,7 +2,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Rect, Svg, Text as SvgText } from 'react-native-svg';
-import { colors, fonts } from '../theme.js';
+import { colors, fonts, space } from '../theme.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
@@ -103,4 +103,4 @@ function Caption({ x, y, color, text, ...outline }) {
   );
 }
 
-const styles = StyleSheet.create({ key: { justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({ key: { justifyContent: 'flex-end', marginTop: space.xs } });

@@ -49,6 +49,8 @@ export function Dialog({
           </Text>
           <ScrollView
             tabIndex={0}
+            // A small phone may cut the content between two lines, with no other sign that there is more.
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={!flush && styles.content}
           >
@@ -57,12 +59,13 @@ export function Dialog({
           </ScrollView>
           <View style={[layout.wrap, styles.actions]}>
             <Button
+              pinned
               look="plain"
               label={closeLabel ?? t(buttons.length > 0 ? 'common.cancel' : 'common.close')}
               onPress={onClose}
             />
             {buttons.map((button) => (
-              <Button key={button.label} {...button} />
+              <Button key={button.label} pinned {...button} />
             ))}
           </View>
         </View>

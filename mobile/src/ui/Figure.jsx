@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme.js';
 import { Card } from './Card.jsx';
+import { textRoom } from './largeText.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
@@ -21,5 +22,11 @@ export function Figure({ label, value }) {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'stretch' },
-  figure: { justifyContent: 'space-between', gap: 0, paddingVertical: space.md },
+  // With large text they go one to a line, or 100,0% would break into two numbers.
+  figure: {
+    minWidth: textRoom(96) + 2 * space.lg + 2,
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingVertical: space.md,
+  },
 });

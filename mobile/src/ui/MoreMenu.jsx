@@ -1,6 +1,6 @@
 // The three dots in a header, and the less frequent actions behind them.
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useTexts } from '../i18n/useTexts.js';
 import { colors, corners, space } from '../theme.js';
@@ -13,6 +13,7 @@ import { Row } from './Row.jsx';
  */
 export function MoreMenu({ items }) {
   const { t } = useTexts();
+  const room = { maxHeight: useWindowDimensions().height * 0.85 };
   const [open, setOpen] = useState(false);
   const show = () => {
     // An open keyboard would cover the last items.
@@ -35,9 +36,11 @@ export function MoreMenu({ items }) {
             style={styles.corner}
             contentContainerStyle={styles.menu}
           >
-            {items.filter(Boolean).map((item) => (
-              <Row key={item.title} {...item} chevron={false} onPress={() => choose(item)} />
-            ))}
+            <ScrollView bounces={false} persistentScrollbar style={room}>
+              {items.filter(Boolean).map((item) => (
+                <Row key={item.title} {...item} chevron={false} onPress={() => choose(item)} />
+              ))}
+            </ScrollView>
           </Modal>
         </Portal>
       )}

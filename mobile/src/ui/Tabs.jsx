@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: sizes.target,
+    minWidth: sizes.target,
     maxWidth: '100%',
     paddingHorizontal: space.xs,
     borderRadius: corners.control,
