@@ -135,7 +135,8 @@ test('a first pull says more until the import has finished', async (t) => {
   assert.equal(replies.flatMap(({ pulled }) => pulled).length, 2);
 
   secondPage.release();
-  await until(async () => replies.push(await ana.sync()) && !replies.at(-1).classes[0].more);
+  // An import that ends during a pull gives the last record with "more", and the next reply leaves the class out.
+  await until(async () => replies.push(await ana.sync()) && !replies.at(-1).classes[0]?.more);
   assert.equal(replies.flatMap(({ pulled }) => pulled).length, 5);
 });
 
