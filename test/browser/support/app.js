@@ -16,6 +16,10 @@ export async function attachApp(page, { world, serverUrl }) {
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (line) => line.text().startsWith(CRASH_REPORT) && errors.push(line.text()));
 
+  // Where there is a navigator.connection, NetInfo listens only to that, and it tells of going offline only if its
+  // estimate of the speed happens to change too. Without one, as in Safari, NetInfo follows the window's events.
+  await page.context().addInitScript(() => delete Navigator.prototype.connection);
+
   async function applyConnection() {
     site.setReachable(reachable && !offline);
     await page.context().setOffline(offline);
