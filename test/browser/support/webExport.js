@@ -1,5 +1,6 @@
 // Builds the preview's production web export, and serves it in front of a server.
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import express from 'express';
 import { createApiProxy } from '../../../dev/preview/apiProxy.cjs';
 import { PREVIEW, runExpo } from '../../bundles/expo.js';
@@ -7,7 +8,8 @@ import { PREVIEW, runExpo } from '../../bundles/expo.js';
 const EXPORT = `${PREVIEW}dist`;
 
 export async function buildWebExport() {
-  await runExpo(PREVIEW, ['export', '--platform', 'web']);
+  // Left to itself, Metro uses one core of two.
+  await runExpo(PREVIEW, ['export', '--platform', 'web', '--max-workers', String(availableParallelism())]);
 }
 
 /** `setReachable(false)` drops every call to the server, while the app itself still loads. */
