@@ -4,7 +4,10 @@ import { expect } from '@playwright/test';
 import { LANGUAGES } from '../../../mobile/src/i18n/index.js';
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude('#print-frame').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .exclude('#print-frame')
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   expect
     .soft(
       violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
