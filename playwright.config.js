@@ -1,7 +1,7 @@
 // Browser tests: the production web export in Chromium, against the real server on PostgreSQL.
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './test/browser/support/chromium.js';
+import { leanLaunchOptions, PHONE } from './test/browser/support/chromium.js';
 
 // Specs lay their worlds out around "today", and must agree with the browser on what day it is.
 process.env.TZ = PHONE.timezoneId;
@@ -17,5 +17,5 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: { ...PHONE, launchOptions: leanLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

@@ -5,9 +5,9 @@ import { chromium } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+function findChromium(names) {
   const folders = process.env.PATH.split(delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
   const found = process.env.CHROMIUM_PATH ?? onPath;
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its program.');
   return found;
@@ -31,17 +31,25 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export const launchOptions = () => ({
-  executablePath: findChromium(),
-  args: [
-    '--disable-gpu',
-    '--disable-quic',
-    '--no-first-run',
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-sync',
-    `--disable-features=${DISABLED_FEATURES.join()}`,
-  ],
+const ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+];
+
+export const launchOptions = () => ({ executablePath: findChromium(NAMES), args: ARGS });
+
+/**
+ * For specs, and not for timings. The headless shell, where installed, is the same engine with no browser around it,
+ * and a page that lives for seconds does not repay V8's optimizing compilers.
+ */
+export const leanLaunchOptions = () => ({
+  executablePath: findChromium(['chromium-headless-shell', ...NAMES]),
+  args: [...ARGS, '--js-flags=--disable-optimizing-compilers'],
 });
 
 export const launchChromium = () => chromium.launch(launchOptions());
