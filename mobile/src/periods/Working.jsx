@@ -7,7 +7,7 @@ import { Text } from '../ui/Text.jsx';
 
 export function Term({ name, detail, value, color, total = false }) {
   return (
-    <View accessible style={layout.wrap}>
+    <View accessible style={[layout.wrap, styles.term]}>
       <View style={styles.name}>
         <Text kind={total ? 'strong' : 'body'}>{name}</Text>
         {detail ? <Text kind="small">{detail}</Text> : null}
@@ -37,6 +37,7 @@ export function Working({ title, lines: [arithmetic, ...remarks] }) {
 }
 
 const styles = StyleSheet.create({
+  term: { rowGap: 0 },
   // The value drops under the name where either would break mid-word.
   name: { flexGrow: 1, flexBasis: '50%', minWidth: textRoom(115) },
   value: { maxWidth: '100%', marginLeft: 'auto' },
