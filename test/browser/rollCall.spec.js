@@ -201,7 +201,8 @@ test('typing outlives All present, a sync and the app being killed', async ({ ap
   await openRollCall(page);
   await markOf(page, 'Cecília Prates', 'Falta').click();
   await content.fill('Potências de base 10');
-  await button(page, 'Todos presentes').click();
+  // Undo must still lead back to her marks after a double tap.
+  await button(page, 'Todos presentes').dblclick();
   await expect(markOf(page, 'Cecília Prates', 'Presente')).toBeChecked();
   await button(page, 'Desfazer').click();
 

@@ -150,7 +150,7 @@ test('Undo shows above a keyboard that was open before it', async () => {
   });
   await press('Todos presentes');
   const paddings = [];
-  for (let view = await screen.findByText('Desfazer'); view; view = view.parent) {
+  for (let view = await screen.findByText('Todos marcados como presentes.'); view; view = view.parent) {
     if (view.type === 'View') paddings.push(StyleSheet.flatten(view.props.style)?.paddingBottom);
   }
   expect(paddings).toContain(300);

@@ -1,4 +1,5 @@
 // The open roll call: its form, what stops it from being saved, and what she can do to it.
+import { sameJson } from '@caderneta/core';
 import { useToday } from '../data/useClock.js';
 import { useDraft } from '../data/useDraft.js';
 import { useLeave } from '../data/useLeave.js';
@@ -32,9 +33,13 @@ export function useRollCall(classroom, opening, entries) {
   }
 
   function markAllPresent() {
+    // The form takes no more marks, and this toast would replace the one that says what was saved.
+    if (draft.status === 'saving') return;
     const { lessons } = form;
+    const already = sameJson(withAllPresent(form, classroom.students), form);
+    const onUndo = () => change((latest) => ({ ...latest, lessons }));
     change((latest) => withAllPresent(latest, classroom.students));
-    toast(texts.t('attendance.allMarked'), { onUndo: () => change((latest) => ({ ...latest, lessons })) });
+    toast(texts.t('attendance.allMarked'), already ? {} : { onUndo });
   }
 
   const write = (fields) => change((latest) => ({ ...latest, ...fields }));

@@ -64,8 +64,14 @@ export function useToast() {
   const owner = useId();
   useEffect(() => () => setToast(withoutOfferOf(owner)), [owner, setToast]);
   return (text, options) =>
-    setToast(text === null ? withoutOfferOf(owner) : { ...options, text, owner, shownAt: Date.now() });
+    setToast(
+      text === null ? withoutOfferOf(owner) : showing({ ...options, text, owner, shownAt: Date.now() }),
+    );
 }
+
+// The second half of a double tap changes nothing, and must not take away the way back from the first.
+const showing = (next) => (toast) =>
+  toast?.onUndo && !next.onUndo && toast.text === next.text ? toast : next;
 
 const withoutOfferOf = (owner) => (toast) => (toast?.onUndo && toast.owner === owner ? null : toast);
 
