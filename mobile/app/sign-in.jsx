@@ -16,7 +16,14 @@ export default function SignIn() {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.brand}>
             <Image source={logo} alt="" style={styles.logo} />
-            <Text kind="figure" color="onNavy" role="heading" maxFontSizeMultiplier={1.4} style={styles.name}>
+            <Text
+              kind="figure"
+              color="onNavy"
+              role="heading"
+              aria-level={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.name}
+            >
               Caderneta
             </Text>
             <Text color="onNavyQuiet" style={styles.tagline}>

@@ -62,7 +62,12 @@ function Sheet({ opening, unsavedMonths, students, columns }) {
 
   return (
     <>
-      <ScrollView tabIndex={0} style={styles.above} contentContainerStyle={[layout.column, styles.notices]}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        style={styles.above}
+        contentContainerStyle={[layout.column, styles.notices]}
+      >
         <Notices columns={columns} draft={draft} locked={locked} onRevert={revert} />
         <OtherMonthsNotice months={unsavedMonths} />
         {!lacking && (

@@ -16,7 +16,14 @@ export function Header({ title, subtitle, actions, onBack = goBack }) {
           <IconButton icon="arrow-left" color="onNavy" label={t('common.back')} onPress={() => onBack()} />
         )}
         <View style={[styles.titles, !onBack && styles.indented]}>
-          <Text kind="title" color="onNavy" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            kind="title"
+            color="onNavy"
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {subtitle ? (
