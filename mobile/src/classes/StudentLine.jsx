@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   roomy: { minWidth: textRoom(90) },
   pressed: { opacity: 0.6 },
-  reason: { maxWidth: textRoom(148), flexShrink: 1, paddingHorizontal: space.sm, textAlign: 'right' },
+  reason: { maxWidth: textRoom(144), flexShrink: 1, paddingHorizontal: space.sm, textAlign: 'right' },
 });
