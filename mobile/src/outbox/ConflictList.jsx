@@ -7,7 +7,7 @@ import { Heading } from '../ui/Heading.jsx';
 import { Row } from '../ui/Row.jsx';
 import { recordTitle } from './wording.js';
 
-export const openConflict = (id) => router.navigate({ pathname: '/unsent/conflict', params: { id } });
+const openConflict = (id) => router.navigate({ pathname: '/unsent/conflict', params: { id } });
 
 export function ConflictList({ conflicts }) {
   const texts = useTexts();

@@ -18,7 +18,7 @@ const LOOKS = {
   error: { tone: 'bad', icon: 'alert-circle-outline' },
 };
 
-export function SyncBadge({ state, count }) {
+function SyncBadge({ state, count }) {
   const { t } = useTexts();
   return <Badge {...LOOKS[state]} label={t(`outbox.state.${state}`, { count })} />;
 }

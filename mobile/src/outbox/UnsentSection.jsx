@@ -24,7 +24,7 @@ export function sectionOf({ unassigned, state, queued }) {
   return state === 'pending' && queued ? 'queued' : state;
 }
 
-export const openUnsent = (id) => router.navigate({ pathname: '/unsent/record', params: { id } });
+const openUnsent = (id) => router.navigate({ pathname: '/unsent/record', params: { id } });
 
 export function UnsentSection({ section, groups }) {
   const texts = useTexts();

@@ -1,4 +1,4 @@
-// What a crashed screen shows instead of a blank page. Layouts export it as their ErrorBoundary.
+// What a crashed screen shows instead of a blank page. The root layout sets it for every screen.
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '../deviceParts.js';

@@ -1,5 +1,5 @@
 // A page that holds a table: the names stay put while the columns scroll, and the head while the rows do.
-import { isValidElement, useState } from 'react';
+import { useState } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, corners, sizes, space } from '../theme.js';
 import { grounds } from './grounds.js';
@@ -19,7 +19,7 @@ const MAX_TEXT_SCALE = 1.5;
  * Takes the place of a Page; `header` and `footer` scroll with it, and `corner` heads the names.
  * - `columns`: `{ title, detail?, label?, width? }`, where `label` is what a screen reader says for the title.
  * - `rows`: `{ key, number?, name, caption?, onPress?, cells }`. A row is as tall as its name needs.
- * - A cell: a short text, `{ text, label?, tone?, icon?, strong? }`, or an element of at most 48 dp in height.
+ * - A cell: a short text, or `{ text, label?, tone?, icon?, strong? }`.
  */
 export function Table({ label, corner, columns, rows, header, footer }) {
   const { width, fontScale } = useWindowDimensions();
@@ -130,17 +130,10 @@ function Name({ row: { number, name, caption }, style, onPress }) {
 const spokenCell = (column, cell) => `${column.label ?? column.title}: ${cell?.label ?? cell?.text ?? cell}`;
 
 function Cells({ row, columns, widths, nameWidth }) {
-  const spoken = row.cells.some(isValidElement)
-    ? undefined
-    : [row.name, row.caption, ...row.cells.map((cell, index) => spokenCell(columns[index], cell))];
+  const spoken = [row.name, row.caption, ...row.cells.map((cell, index) => spokenCell(columns[index], cell))];
   const offTheEdge = { ...nameWidth, marginLeft: -nameWidth.width };
   return (
-    <View
-      role="listitem"
-      accessible={Boolean(spoken)}
-      aria-label={spoken?.filter(Boolean).join('; ')}
-      style={styles.row}
-    >
+    <View role="listitem" accessible aria-label={spoken.filter(Boolean).join('; ')} style={styles.row}>
       {/* An unseen copy of the name keeps both halves of a row equally tall, with nothing to measure. */}
       <Name row={row} style={offTheEdge} />
       {row.cells.map((cell, index) => (
@@ -151,7 +144,6 @@ function Cells({ row, columns, widths, nameWidth }) {
 }
 
 function Cell({ cell, width }) {
-  if (isValidElement(cell)) return <View style={[styles.cell, width]}>{cell}</View>;
   const { text, tone, icon, strong } = cell?.text === undefined ? { text: cell } : cell;
   const words = (style) => (
     <Words kind={strong ? 'strong' : 'body'} color={tone} numberOfLines={1} style={style}>
