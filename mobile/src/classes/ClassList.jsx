@@ -1,6 +1,6 @@
 // Her classes by school, each with its sync badge.
 import { Fragment } from 'react';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { openClass } from '../links.js';

@@ -23,14 +23,3 @@ export function groupKeyOf({ kind, key, data }) {
   if (kind === 'periodResult') return data?.periodId ?? key.slice(0, key.lastIndexOf('/'));
   return key;
 }
-
-/** Splits items into arrays of those whose `partsOf(item)` are equal, in order of first appearance. */
-export function groupsOf(items, partsOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const name = JSON.stringify(partsOf(item));
-    if (!groups.has(name)) groups.set(name, []);
-    groups.get(name).push(item);
-  }
-  return [...groups.values()];
-}

@@ -1,7 +1,8 @@
 // What a save has seen. It may replace an unsent edit only if that edit is in its basedOn: an old draft must not
 // erase what she has saved since from another screen, just as it could not once that had reached the server.
 import { sameJson } from '@caderneta/core';
-import { groupKeyOf, groupsOf } from './identity.js';
+import { groupsOf } from '../groups.js';
+import { groupKeyOf } from './identity.js';
 import { appendLog, putConflictCopies } from './log.js';
 
 /** Notes, for each `[id, newId]`, that the same content now goes by the second. */

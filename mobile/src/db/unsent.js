@@ -1,6 +1,7 @@
 // Work that is on this phone and not in the school system. It is counted as the teacher sees it: a lesson
 // with its marks is one record, and so are one assessment's results and one period's.
-import { groupKeyOf, groupsOf } from './identity.js';
+import { groupsOf } from '../groups.js';
+import { groupKeyOf } from './identity.js';
 import { CLASS_NAME } from './log.js';
 import { ENTRY } from './records.js';
 

@@ -1,8 +1,8 @@
 // Unsent work, conflict copies and log lines, with what is needed to show them.
-import { groupsOf } from '../db/identity.js';
 import { readConflicts } from '../db/log.js';
 import { readEntries, readEntry } from '../db/records.js';
 import { readClassroom, readFormerClassroom } from '../db/reference.js';
+import { groupsOf } from '../groups.js';
 
 // An assessment that she has deleted keeps its title only in what the school system holds.
 const HELD_ASSESSMENTS = `SELECT data AS item FROM records

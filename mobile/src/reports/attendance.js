@@ -7,7 +7,7 @@ import {
   studentsInRange,
   weekdayOf,
 } from '@caderneta/core';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { hasUnsentLessons, lessonsIn } from './records.js';
 import { isInSpan } from './span.js';
 

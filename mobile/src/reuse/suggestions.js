@@ -1,8 +1,8 @@
 // Contents that a lesson can take over: this class's last one, and those that parallel classes had around its date.
 import { areParallel, carriedSkills, daysBetween, lessonKey } from '@caderneta/core';
-import { groupsOf } from '../db/identity.js';
 import { entriesWhere } from '../db/records.js';
 import { readClasses } from '../db/reference.js';
+import { groupsOf } from '../groups.js';
 
 const MAX_SUGGESTIONS = 6;
 // Two double lessons: a parallel class may be a lesson ahead.

@@ -1,6 +1,6 @@
 // The lessons of a justification, a line for each day.
 import { slotsText } from '../attendance/wording.js';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { problemText } from '../i18n/problemText.js';
 import { Badge } from '../ui/Badge.jsx';

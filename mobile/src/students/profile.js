@@ -9,7 +9,7 @@ import {
   standingsOf,
   yearOf,
 } from '@caderneta/core';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 
 /** A note's id holds its text: one that is rewritten after she chose to share it is no longer chosen. */
 const noteOf = (place, text, source) => ({ id: JSON.stringify([place, text]), text, ...source });

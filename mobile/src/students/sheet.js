@@ -1,6 +1,6 @@
 // What a student's PDF holds. The preview shows these same sections, so nothing is shared that she was not shown.
 import { countedWeight, displayName, isComputed } from '@caderneta/core';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { capitalised, dotted } from '../i18n/format.js';
 import { briefValue, departureText, yearValueText } from '../periods/wording.js';
 import { justifiedText, passMarkText } from '../reports/wording.js';

@@ -3,9 +3,10 @@
 import { sameJson } from '@caderneta/core';
 import { deleteEdits, markEdits, readUnanswered, resave } from '../db/edits.js';
 import { putRecords } from '../db/held.js';
-import { groupKeyOf, groupsOf } from '../db/identity.js';
+import { groupKeyOf } from '../db/identity.js';
 import { appendLog, putConflictCopies } from '../db/log.js';
 import { noteResends, withResends } from '../db/seen.js';
+import { groupsOf } from '../groups.js';
 
 /** Null where there is nothing to act on, which leaves the edit pending. */
 function verdictOf(change, answer) {

@@ -1,9 +1,9 @@
 // One day across all her classes, in one query whose cost does not grow with the year.
 import { agendaOf, isSchoolDay, parseLessonKey } from '@caderneta/core';
 import { ROLL_CALL } from '../attendance/opening.js';
-import { groupsOf } from '../db/identity.js';
 import { dataWhere } from '../db/records.js';
 import { CLASS_OUTLINE, rowsOfClass } from '../db/reference.js';
+import { groupsOf } from '../groups.js';
 import { shortClassName } from './shortClassName.js';
 
 const OF_CLASS = 'teacher_id = $teacher AND class_id = class.id';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../data/useClock.js';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { capitalised, dotted } from '../i18n/format.js';
 import { useTexts } from '../i18n/useTexts.js';
 import { classLink, openClass } from '../links.js';

@@ -1,6 +1,6 @@
 // What is missing from the open periods of some classes, as To do items: roll calls, content, grades, submission.
 import { hasRollCall, isEnrolledDuring, isEnrolledOn, isPeriodDue, isPeriodSubmitted } from '@caderneta/core';
-import { groupsOf } from '../db/identity.js';
+import { groupsOf } from '../groups.js';
 import { readGradebook, siftAssessments, siftLessons, siftSubmissions } from './sift.js';
 
 const openPeriodsOf = (classes) => classes.flatMap(({ periods }) => periods.filter(({ closed }) => !closed));

@@ -1,6 +1,6 @@
 // The attendance register: students by lessons, on its side, as in the paper book.
 import { isEnrolledOn, markOf, MARKS } from '@caderneta/core';
-import { groupsOf } from '../../db/identity.js';
+import { groupsOf } from '../../groups.js';
 import { capitalised } from '../../i18n/format.js';
 import { monthOf } from '../attendance.js';
 import { justifiedText, lessonCountText } from '../wording.js';
