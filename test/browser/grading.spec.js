@@ -1,5 +1,6 @@
 // Entering an assessment's results.
 import { resultRecord, smallWorld } from '../../dev/sample/index.js';
+import { expectAccessible } from './support/audit.js';
 import { expect, test } from './support/fixtures.js';
 import { conceptOf, gradeOf, heldResults, LIST_PATH, saveToList } from './support/grading.js';
 import { button, goBack, shown } from './support/screens.js';
@@ -187,6 +188,7 @@ test.describe('descriptive texts', () => {
     await page.keyboard.insertText('a'.repeat(1999));
     await page.keyboard.type('bc');
     await expect(editor).toContainText('2000/2000');
+    await expectAccessible(page);
 
     await button(editor, 'Próximo aluno').click();
     await expect(editor).toContainText(/Bernardo.*Sondagem.*Lê com ajuda\./);

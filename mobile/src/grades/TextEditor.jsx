@@ -51,6 +51,7 @@ export function TextEditor({
     >
       <SafeAreaProvider>
         <Screen
+          inModal
           title={name}
           subtitle={dotted(
             t('grades.editor.place', { place: place + 1, total: students.length }),

@@ -7,10 +7,10 @@ import { colors, space } from '../theme.js';
 import { IconButton } from './Button.jsx';
 import { Text } from './Text.jsx';
 
-export function Header({ title, subtitle, actions, onBack = goBack }) {
+export function Header({ title, subtitle, actions, role, onBack = goBack }) {
   const { t } = useTexts();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground} role="banner">
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground} role={role}>
       <View style={styles.bar}>
         {onBack && (
           <IconButton icon="arrow-left" color="onNavy" label={t('common.back')} onPress={() => onBack()} />

@@ -6,13 +6,15 @@ import { Header } from './Header.jsx';
 import { layout } from './layout.js';
 
 /** Its children are a Page or a CardList, then perhaps a Footer. Other props go to the Header. */
-export function Screen({ children, ...header }) {
+export function Screen({ inModal = false, children, ...header }) {
   const { bottom } = useSafeAreaInsets();
+  // The landmarks stay with the screen under the modal.
+  const [banner, main] = inModal ? [] : ['banner', 'main'];
   return (
     // Android draws edge to edge, so there too the window no longer shrinks for the keyboard.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
-      <Header {...header} />
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={layout.fill} role="main">
+      <Header role={banner} {...header} />
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={layout.fill} role={main}>
         {children}
       </SafeAreaView>
     </KeyboardAvoidingView>
