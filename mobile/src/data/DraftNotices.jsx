@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../i18n/useTexts.js';
+import { corners } from '../theme.js';
 import { Notice } from '../ui/Notice.jsx';
 import { useToast } from '../ui/Toast.jsx';
 
@@ -34,9 +35,9 @@ export function StorageNotice({ draft: { status } }) {
   if (status !== 'saveFailed' && status !== 'draftFailed') return null;
   return (
     <View style={styles.wide}>
-      <Notice tone="bad" text={t(`common.${status}`)} />
+      <Notice pinned tone="bad" text={t(`common.${status}`)} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ wide: { width: '100%' } });
+const styles = StyleSheet.create({ wide: { width: '100%', borderRadius: corners.card, overflow: 'hidden' } });

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, sizes } from '../theme.js';
+import { pinnedText } from './largeText.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
@@ -13,7 +14,11 @@ export function Labelled({ label, corner, error, hint, style, children }) {
         <Text kind="label" color="quiet" style={layout.fill}>
           {label}
         </Text>
-        {corner ? <Text kind="small">{corner}</Text> : null}
+        {corner ? (
+          <Text kind="small" {...pinnedText}>
+            {corner}
+          </Text>
+        ) : null}
       </View>
       {children}
       {error ? (
