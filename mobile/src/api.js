@@ -53,8 +53,6 @@ function decode({ status, text }, schema, failures) {
 }
 
 export function createApi({ serverUrl, fetch, clock }) {
-  const base = serverUrl.replace(/\/+$/, '');
-
   function request(method, path, { token, json, signal }) {
     const { headers, body } = encode(json);
     if (token) headers.Authorization = `Bearer ${token}`;
@@ -68,7 +66,7 @@ export function createApi({ serverUrl, fetch, clock }) {
 
     async function exchange() {
       if (signal?.aborted) return abort();
-      const response = await fetch(base + path, { method, headers, body, signal: connection.signal });
+      const response = await fetch(serverUrl + path, { method, headers, body, signal: connection.signal });
       if (connection.signal.aborted) return undefined;
       cancelTimeOut();
       cancelTimeOut = clock.after(TIME_OUTS.bodyMs, abort);
