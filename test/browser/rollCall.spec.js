@@ -27,8 +27,9 @@ test('Acceptance 1: a roll call taken offline reaches the school system', async 
   await expect(button(page, /^Turma 101 · .*1 pendente$/)).toBeVisible();
   expect(school.records('c1', 'lesson')).toEqual([]);
 
+  // Only those answered: the app retries while offline, and may do so just before the connection comes back.
   const requests = [];
-  page.on('request', (request) => request.url().includes('/sync/') && requests.push(request.url()));
+  page.on('response', (response) => response.url().includes('/sync/') && requests.push(response.url()));
   await app.goOnline();
   await expect(button(page, /^Turma 101 · .*Sincronizada$/)).toBeVisible();
   expect(requests).toEqual([`${app.url}/api/sync/records`]);
