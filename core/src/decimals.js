@@ -2,13 +2,19 @@
 
 /** 7.25 is the digits "725" at 2 places. Takes a number or a plain decimal text. */
 function digitsOf(number) {
-  const [mantissa, exponent = 0] = String(number).split('e');
-  const [whole, fraction = ''] = mantissa.split('.');
-  return { digits: whole + fraction, places: fraction.length - Number(exponent) };
+  const text = String(number);
+  if (text.includes('e')) {
+    const [mantissa, exponent] = text.split('e');
+    const { digits, places } = digitsOf(mantissa);
+    return { digits, places: places - Number(exponent) };
+  }
+  const point = text.indexOf('.');
+  return { digits: text.replace('.', ''), places: point < 0 ? 0 : text.length - point - 1 };
 }
 
 /** The decimal places that hold all these numbers exactly. */
-export const placesOf = (...numbers) => Math.max(0, ...numbers.map((number) => digitsOf(number).places));
+export const placesOf = (...numbers) =>
+  numbers.reduce((most, number) => Math.max(most, digitsOf(number).places), 0);
 
 export function scale(number, places) {
   const own = digitsOf(number);
