@@ -7,7 +7,7 @@ const contentOf = (record, data = record.data) => ({ name: nameOf(record), stamp
 const same = (a) => (b) => a.name === b.name && a.stamp === b.stamp;
 const describe = ({ stamp, name }) => `${stamp} on ${name}`;
 
-/** `school.applied` is every write that the school system has made, and `school.records(classId)` what it holds. */
+/** `school` has the writes that the school system has `applied` and `refused`, and its `records(classId)`. */
 export function createOracle(school) {
   /** `{ who, name, stamp, data, seen, writesBefore, shown }`, where `seen` lists contents and earlier saves. */
   const saves = [];
@@ -67,8 +67,12 @@ export function createOracle(school) {
     for (const { theirs, ...mine } of copies) {
       if (mine.stamp === DELETED || theirs.stamp === DELETED) continue;
       const save = saves.find(same(mine));
+      if (![save, ...save.seen].some(same(theirs))) continue;
+      const winner = saves.find(same(theirs));
       // Of a save that the backup lacked, only the phone can tell who had seen it, and not always.
-      if (saves.find(same(theirs))?.forgotten || ![save, ...save.seen].some(same(theirs))) continue;
+      if (winner?.forgotten) continue;
+      // A late copy of a call that was refused has been written after all, which to the server is an office edit.
+      if (!winner?.sentAgain && school.refused.some((write) => same(theirs)(contentOf(write)))) continue;
       fail('false conflict', `${describe(mine)} lost to ${theirs.stamp}, which she had seen`);
     }
   }

@@ -10,12 +10,13 @@ import { contentFor, nameOf, PHONES, stampOf, WORLD } from './world.js';
 
 const HEADERS = { Authorization: 'Bearer key', 'Content-Type': 'application/json' };
 
-function describeWrites({ writes }, { status, text }) {
+function withStatuses({ writes }, { status, text }) {
   const outcomes = text.startsWith('{') ? JSON.parse(text).outcomes : [];
-  const describe = (write, index) =>
-    `${stampOf(write.data)} on ${nameOf(write)} v${write.expectedVersion}: ${outcomes[index]?.status ?? status}`;
-  return writes.map(describe).join(', ');
+  return writes.map((write, index) => ({ ...write, status: outcomes[index]?.status ?? status }));
 }
+
+const describe = (write) =>
+  `${stampOf(write.data)} on ${nameOf(write)} v${write.expectedVersion}: ${write.status}`;
 
 export function openSchool({ random, timeline, weather, forms }) {
   const school = Object.assign(createSchool(WORLD, NO_JOURNAL), { pageSize: random.pick([2, 500]) });
@@ -23,12 +24,17 @@ export function openSchool({ random, timeline, weather, forms }) {
   const office = officeControls(school);
   const send = serveInMemory(express().use(contractRouter({ school, faults, key: 'key', calls: [] })));
   const anyRecord = () => random.pick(random.pick(forms));
+  const refused = [];
   let edits = 0;
 
   async function arrive(path, { body, etag }) {
     const headers = { ...HEADERS, ...(etag && { 'If-None-Match': etag }) };
     const reply = await send({ path, headers, body: JSON.stringify(body) });
-    if (path === '/records') timeline.tell(`school gets ${describeWrites(body, reply)}`);
+    if (path === '/records') {
+      const writes = withStatuses(body, reply);
+      refused.push(...writes.filter(({ status }) => status === 'refused'));
+      timeline.tell(`school gets ${writes.map(describe).join(', ')}`);
+    }
     return reply;
   }
 
@@ -55,6 +61,7 @@ export function openSchool({ random, timeline, weather, forms }) {
 
   return {
     applied: school.applied,
+    refused,
     records: school.ledger.all,
 
     /** What an instance calls in place of HTTP. */
