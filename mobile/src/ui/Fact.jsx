@@ -4,13 +4,13 @@ import { space } from '../theme.js';
 import { layout } from './layout.js';
 import { Text } from './Text.jsx';
 
-export function Fact({ label, value }) {
+export function Fact({ label, value, kind = 'strong', style, labelStyle }) {
   return (
-    <View accessible style={styles.fact}>
-      <Text color="quiet" style={layout.shrink}>
+    <View accessible style={[styles.fact, style]}>
+      <Text color="quiet" style={[layout.shrink, labelStyle]}>
         {label}
       </Text>
-      <Text kind="strong" selectable style={layout.shrink}>
+      <Text kind={kind} selectable style={layout.shrink}>
         {value}
       </Text>
     </View>
