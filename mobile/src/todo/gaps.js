@@ -1,21 +1,19 @@
 // What is missing from the open periods of some classes, as To do items: roll calls, content, grades, submission.
 import { hasRollCall, isEnrolledDuring, isEnrolledOn, isPeriodDue, isPeriodSubmitted } from '@caderneta/core';
+import { readClassroom } from '../db/reference.js';
 import { groupsOf } from '../groups.js';
 import { readGradebook, siftAssessments, siftLessons, siftSubmissions } from './sift.js';
 
 const openPeriodsOf = (classes) => classes.flatMap(({ periods }) => periods.filter(({ closed }) => !closed));
 
-const ROLL = `SELECT data AS item FROM students WHERE teacher_id = $teacher AND class_id = $classId`;
-
 /** A day's slots that lack the same thing are one item. */
 export async function findLessonGaps(store, classes, today) {
   const gaps = [];
-  const rolls = {};
   for (const gap of await siftLessons(store, openPeriodsOf(classes), today)) {
     const { classId, date, lacks } = gap;
     if (lacks === 'marks') {
-      rolls[classId] ??= await store.list(ROLL, { classId });
-      if (hasRollCall(rolls[classId], { date })) continue;
+      const classroom = await readClassroom(store, classId);
+      if (hasRollCall(classroom?.students ?? [], { date })) continue;
     }
     gaps.push({ ...gap, kind: lacks === 'content' ? 'content' : 'rollCall' });
   }
